@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { expandDepartureGroups, groupDepartureSlots } from './departureGroups';
+
+const MORNING_GROUP = {
+  id: 'morning',
+  time: '07:15',
+  weekdays: [1, 2, 3, 4, 5],
+  active: true,
+  trip: 'outbound',
+};
+const GROUPS = [MORNING_GROUP, { ...MORNING_GROUP, id: 'evening', time: '16:30', trip: 'return' }];
+
+it('expands a group to one slot per weekday', () => {
+  expect(expandDepartureGroups([MORNING_GROUP]).map((slot) => slot.weekday)).toEqual([
+    1, 2, 3, 4, 5,
+  ]);
+});
+
+it('restores the groups from their slots', () => {
+  expect(groupDepartureSlots(expandDepartureGroups(GROUPS))).toEqual(GROUPS);
+});
+
+it('keeps the slot ids when the time is edited', () => {
+  const listSlotIds = (group) => expandDepartureGroups([group]).map((slot) => slot.id);
+
+  expect(listSlotIds({ ...MORNING_GROUP, time: '07:30' })).toEqual(listSlotIds(MORNING_GROUP));
+});

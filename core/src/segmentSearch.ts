@@ -1,0 +1,65 @@
+import { calculateDistanceM, decodePath, projectOntoPath } from './geometry';
+import { inferRouteEndpoints } from './routePath';
+import type { Coordinate } from './schemas/common';
+import type { Segment } from './schemas/segment';
+import { filterBySearchQuery } from './textSearch';
+
+// Sections of different roads end on different ramps of their junction.
+const JUNCTION_DISTANCE_M = 700;
+const START_SUGGESTION_COUNT = 4;
+
+/** A segment that matches only through its direction comes after the others. */
+export function searchSegments(segments: readonly Segment[], query: string): Segment[] {
+  const nameMatches = filterBySearchQuery(segments, query, ({ road, name }) =>
+    [road, name].join(' '),
+  );
+  const allMatches = filterBySearchQuery(segments, query, ({ road, name, direction }) =>
+    [road, name, direction].join(' '),
+  );
+  return [...new Set([...nameMatches, ...allMatches])];
+}
+
+function calculateEntryDistanceM(segment: Segment, from: Coordinate): number {
+  const path = decodePath(segment.geometry);
+  const entries = segment.oppositeSegmentId === null ? [path[0], path[path.length - 1]] : [path[0]];
+  return Math.min(...entries.map((entry) => calculateDistanceM(from, entry)));
+}
+
+function rankByDistance(
+  segments: readonly Segment[],
+  getDistanceM: (segment: Segment) => number,
+  maxDistanceM = Infinity,
+): Segment[] {
+  return segments
+    .map((segment) => ({ segment, distanceM: getDistanceM(segment) }))
+    .filter(({ distanceM }) => distanceM <= maxDistanceM)
+    .sort((left, right) => left.distanceM - right.distanceM)
+    .map(({ segment }) => segment);
+}
+
+/**
+ * Returns the unselected segments that continue from the last of `selectedSegments`, nearest
+ * first. With nothing selected, it returns the segments nearest to `start`.
+ */
+export function suggestNextSegments(
+  segments: readonly Segment[],
+  selectedSegments: readonly Segment[],
+  start: Coordinate | null,
+): Segment[] {
+  if (selectedSegments.length === 0) {
+    if (!start) return [];
+    return rankByDistance(
+      segments,
+      ({ geometry }) => projectOntoPath(start, decodePath(geometry)).distanceM,
+    ).slice(0, START_SUGGESTION_COUNT);
+  }
+  const excludedIds = new Set(
+    selectedSegments.flatMap(({ id, oppositeSegmentId }) => [id, oppositeSegmentId]),
+  );
+  const exitPoint = inferRouteEndpoints(selectedSegments, start).end;
+  return rankByDistance(
+    segments.filter(({ id }) => !excludedIds.has(id)),
+    (segment) => calculateEntryDistanceM(segment, exitPoint),
+    JUNCTION_DISTANCE_M,
+  );
+}

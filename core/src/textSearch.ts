@@ -1,0 +1,25 @@
+/** Maps the spellings of a name to one form: "Brücke", "bruecke" and "brucke" become "brucke". */
+function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/([aou])e/g, '$1')
+    .replace(/[\s.,;:/()\-–—]+/g, ' ')
+    .replace(/\b([abls]) ?0*(\d)/g, '$1$2');
+}
+
+/** Returns the items whose text contains every word of `query`. "A 7" and "A07" match "A7". */
+export function filterBySearchQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (words.length === 0) return [...items];
+  return items.filter((item) => {
+    const text = normalizeSearchText(getText(item));
+    return words.every((word) => text.includes(word));
+  });
+}
