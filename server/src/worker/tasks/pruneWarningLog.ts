@@ -1,0 +1,4 @@
+import { pruneWarningLog } from '../../lib/db/warningLog';
+import type { ScheduledTask } from '../scheduledTask';
+
+export default { schedule: '23 * * * *', runTask: pruneWarningLog } satisfies ScheduledTask;
