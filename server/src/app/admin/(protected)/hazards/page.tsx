@@ -1,0 +1,1 @@
+export { HazardsPage as default } from '@server/components/records/HazardsPage';

@@ -1,0 +1,1 @@
+export { NoticesPage as default } from '@server/components/records/NoticesPage';

@@ -1,0 +1,1 @@
+export { SpeedChecksPage as default } from '@server/components/records/SpeedChecksPage';

@@ -1,0 +1,1 @@
+export { StatusBoardPage as default } from '@server/components/statuses/StatusBoardPage';

@@ -1,0 +1,1 @@
+export { WebcamsPage as default } from '@server/components/webcams/WebcamsPage';

@@ -1,0 +1,3 @@
+import { hazardSpotHandlers } from '@server/lib/admin/records';
+
+export const { GET, POST } = hazardSpotHandlers;

@@ -1,0 +1,3 @@
+import { trafficNoticeHandlers } from '@server/lib/admin/records';
+
+export const { PATCH, DELETE } = trafficNoticeHandlers;

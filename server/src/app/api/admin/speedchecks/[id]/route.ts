@@ -1,0 +1,3 @@
+import { speedCheckHandlers } from '@server/lib/admin/records';
+
+export const { PATCH, DELETE } = speedCheckHandlers;

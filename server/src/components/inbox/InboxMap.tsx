@@ -1,0 +1,124 @@
+import { indexFreshStatuses } from '@staulotse/core/delay';
+import { encodePath } from '@staulotse/core/geometry';
+import { getReportCoordinate, type ReportGroup } from '@staulotse/core/reportGroups';
+import type { Coordinate } from '@staulotse/core/schemas/common';
+import type { Segment } from '@staulotse/core/schemas/segment';
+import type { SegmentStatus } from '@staulotse/core/schemas/status';
+import { formatSegmentTitle } from '@staulotse/core/segmentName';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircleMarker } from 'react-leaflet';
+import { MapCanvas } from '../map/MapCanvas';
+import { resolveMapColor, type MapColor } from '../map/mapColors';
+import { MapMarker, Pin } from '../map/MapMarker';
+import { SegmentLayer } from '../map/SegmentLayer';
+import { getDelayTone } from '../ui/tones';
+
+// More pins would cover the network. The reports of the older groups still have their dots.
+const MAX_PIN_COUNT = 40;
+
+interface GroupLayerProps {
+  group: ReportGroup;
+  isSelected: boolean;
+  onSelect: (groupKey: string) => void;
+}
+
+function listCoordinates({ reports }: ReportGroup): Coordinate[] {
+  return reports.flatMap((report) => getReportCoordinate(report) ?? []);
+}
+
+type ReportDotProps = Coordinate & Omit<GroupLayerProps, 'group'> & { groupKey: string };
+
+const ReportDot = memo(function ReportDot({
+  lat,
+  lng,
+  groupKey,
+  isSelected,
+  onSelect,
+}: ReportDotProps): ReactNode {
+  return (
+    <CircleMarker
+      center={{ lat, lng }}
+      radius={isSelected ? 4 : 3}
+      pathOptions={{
+        color: resolveMapColor('white'),
+        stroke: false,
+        fillOpacity: isSelected ? 1 : 0.7,
+      }}
+      eventHandlers={{ click: () => onSelect(groupKey) }}
+    />
+  );
+});
+
+/** Shows the number of reports at the group's newest location. */
+function GroupPin({ group, isSelected, onSelect }: GroupLayerProps): ReactNode {
+  const { t } = useTranslation();
+  const position = getReportCoordinate(group.reports[0]);
+  if (!position) return null;
+  return (
+    <MapMarker
+      position={position}
+      label={group.segment ? formatSegmentTitle(group.segment) : t('inbox.unmatched')}
+      zIndexOffset={isSelected ? 1000 : 0}
+      onClick={() => onSelect(group.key)}
+    >
+      <Pin isSelected={isSelected}>{group.reports.length}</Pin>
+    </MapMarker>
+  );
+}
+
+interface InboxMapProps {
+  groups: ReportGroup[];
+  selectedGroup: ReportGroup | undefined;
+  segments: Segment[];
+  statuses: SegmentStatus[];
+  now: Date;
+  onSelect: (groupKey: string) => void;
+}
+
+export default function InboxMap(props: InboxMapProps): ReactNode {
+  const { groups, selectedGroup, segments, statuses, now, onSelect } = props;
+  const freshStatuses = indexFreshStatuses(statuses, now);
+  const pinnedGroups = groups.filter(
+    (group, index) => index < MAX_PIN_COUNT || group === selectedGroup,
+  );
+  const focusGeometry =
+    selectedGroup &&
+    (selectedGroup.segment?.geometry ?? encodePath(listCoordinates(selectedGroup)));
+
+  function getSegmentColor({ id, active }: Segment): MapColor | null {
+    if (!active) return null;
+    if (id === selectedGroup?.segment?.id) return 'accent';
+    return getDelayTone(freshStatuses.get(id)?.delayMin ?? null);
+  }
+
+  return (
+    <MapCanvas focusGeometry={focusGeometry}>
+      <SegmentLayer segments={segments} getColor={getSegmentColor} />
+      {groups.flatMap((group) =>
+        group.reports.map((report) => {
+          const coordinate = getReportCoordinate(report);
+          return (
+            coordinate && (
+              <ReportDot
+                key={report.id}
+                {...coordinate}
+                groupKey={group.key}
+                isSelected={group === selectedGroup}
+                onSelect={onSelect}
+              />
+            )
+          );
+        }),
+      )}
+      {pinnedGroups.map((group) => (
+        <GroupPin
+          key={group.key}
+          group={group}
+          isSelected={group === selectedGroup}
+          onSelect={onSelect}
+        />
+      ))}
+    </MapCanvas>
+  );
+}
