@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@staulotse/core/duration';
+import type { LocationFix } from '@staulotse/core/locationFix';
+import { openSettings, sendIntent } from 'expo-linking';
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import type { LocationAvailability, LocationService } from '../services/locationService';
+import { resolveWithinTimeout } from '../timeout';
+import { convertLocation, watchFixes } from './locationTask';
+import { convertPermissionResponse } from './permissions';
+
+const CACHED_FIX_REQUIREMENTS = { maxAge: 15 * SECOND_MS, requiredAccuracy: 100 };
+
+async function readCurrentFix(): Promise<LocationFix> {
+  const location =
+    (await Location.getLastKnownPositionAsync(CACHED_FIX_REQUIREMENTS)) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    }));
+  return convertLocation(location);
+}
+
+async function getAvailability(): Promise<LocationAvailability> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
+  // An approximate permission still has the status `granted`.
+  const { android, ios } = await Location.getForegroundPermissionsAsync();
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
+}
+
+export const locationService: LocationService = {
+  getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermissionResponse),
+  requestPermission: () =>
+    Location.requestForegroundPermissionsAsync().then(convertPermissionResponse),
+  // Both position calls reject without permission, and neither has a timeout option.
+  getCurrentFix: (timeoutMs) => resolveWithinTimeout(readCurrentFix(), timeoutMs).catch(() => null),
+  getAvailability,
+  // iOS has no public link to its location services.
+  openServicesSettings: () =>
+    Platform.OS === 'android'
+      ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : openSettings(),
+  watchFixes,
+};

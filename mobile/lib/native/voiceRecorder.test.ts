@@ -1,0 +1,176 @@
+import {
+  AudioModule,
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
+import { Directory } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { PLAYBACK_AUDIO_MODE, RECORDING_AUDIO_MODE } from './audioModes';
+import { createVoiceRecorder } from './voiceRecorder';
+
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  AudioQuality: { HIGH: 0x60 },
+  IOSOutputFormat: { MPEG4AAC: 'aac ' },
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), Paths: { cache: 'cache' } }));
+
+const FILE_URI = 'file:///cache/recording.m4a';
+const voiceRecorder = createVoiceRecorder();
+
+let recorder;
+
+/** Behaves like expo-audio's recorder: it needs preparing, and any stop resets its duration. */
+function createMockRecorder() {
+  let isPrepared = false;
+  let startedAtMs = null;
+  let emitStatus;
+  const mockRecorder = {
+    uri: FILE_URI,
+    finalStatus: { isFinished: true, hasError: false, url: FILE_URI },
+    release: jest.fn(),
+    addListener: (_, listener) => (emitStatus = listener),
+    getStatus: () => ({ durationMillis: startedAtMs === null ? 0 : Date.now() - startedAtMs }),
+    prepareToRecordAsync: jest.fn(async () => {
+      isPrepared = setAudioModeAsync.mock.lastCall[0].allowsRecording;
+    }),
+    record({ forDuration }) {
+      if (!isPrepared) throw new Error('The recorder was not prepared in the recording mode');
+      startedAtMs = Date.now();
+      setTimeout(mockRecorder.stop, forDuration * 1000);
+    },
+    async stop() {
+      if (startedAtMs !== null && mockRecorder.finalStatus) emitStatus(mockRecorder.finalStatus);
+      startedAtMs = null;
+    },
+  };
+  return mockRecorder;
+}
+
+async function recordAudio(durationMs = 10_000) {
+  const activeRecording = await voiceRecorder.startRecording(60_000);
+  await jest.advanceTimersByTimeAsync(durationMs);
+  const [recording] = await Promise.all([
+    activeRecording.finishRecording(),
+    jest.advanceTimersByTimeAsync(1000),
+  ]);
+  return recording;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  recorder = createMockRecorder();
+  AudioModule.AudioRecorder.mockImplementation(() => recorder);
+});
+
+it("passes the platform's AAC options to the constructor, which does not merge them", async () => {
+  await recordAudio();
+
+  expect(AudioModule.AudioRecorder.mock.lastCall[0]).toMatchObject(
+    Platform.select({
+      ios: { extension: '.m4a', outputFormat: 'aac ', audioQuality: 0x60 },
+      android: { extension: '.m4a', outputFormat: 'mpeg4', audioEncoder: 'aac' },
+    }),
+  );
+});
+
+it('uses a bit rate at which 60 s take under half of 1 MB', async () => {
+  await recordAudio();
+
+  expect((recorder.prepareToRecordAsync.mock.lastCall[0].bitRate * 60) / 8).toBeLessThan(500_000);
+});
+
+it("returns the duration and a file part for React Native's FormData", async () => {
+  expect(await recordAudio(10_000)).toMatchObject({
+    durationMs: 10_000,
+    formPart: { uri: FILE_URI, name: 'voice.m4a', type: 'audio/mp4' },
+  });
+});
+
+it('reports the maximum duration after the automatic stop', async () => {
+  expect((await recordAudio(60_400)).durationMs).toBe(60_000);
+});
+
+it('keeps the file if the recorder sends no final status', async () => {
+  recorder.finalStatus = null;
+
+  expect((await recordAudio()).formPart.uri).toBe(FILE_URI);
+});
+
+it('rejects if the stop resolves but its status has an error', async () => {
+  recorder.finalStatus = { isFinished: true, hasError: true, error: 'stop failed', url: null };
+
+  await expect(recordAudio()).rejects.toThrow('stop failed');
+});
+
+it('restores the playback mode after recording', async () => {
+  await recordAudio();
+
+  expect(setAudioModeAsync.mock.calls).toEqual([[RECORDING_AUDIO_MODE], [PLAYBACK_AUDIO_MODE]]);
+});
+
+it('releases the recorder and restores the playback mode if preparing fails', async () => {
+  recorder.prepareToRecordAsync.mockRejectedValue(new Error('In use'));
+
+  await expect(recordAudio()).rejects.toThrow('In use');
+
+  expect(recorder.release).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_AUDIO_MODE);
+});
+
+it('deactivates the audio session on iOS only', async () => {
+  await recordAudio();
+
+  expect(setIsAudioActiveAsync.mock.calls).toEqual(
+    Platform.select({ ios: [[false]], android: [] }),
+  );
+});
+
+it.each([{ didJustFinish: true }, { error: 'Cannot decode' }])(
+  'ends the playback on the status %j',
+  async (status) => {
+    const player = { addListener: jest.fn(), play: jest.fn() };
+    createAudioPlayer.mockReturnValue(player);
+    const onFinish = jest.fn();
+    (await recordAudio()).startPlayback(onFinish);
+    const emitStatus = player.addListener.mock.lastCall[1];
+
+    emitStatus({ playing: true });
+    emitStatus(status);
+
+    expect(onFinish).toHaveBeenCalledTimes(1);
+  },
+);
+
+it("removes a stopped playback's player from expo-audio's registry", async () => {
+  const player = {
+    addListener: () => ({ remove: jest.fn() }),
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  };
+  createAudioPlayer.mockReturnValue(player);
+  const stopPlayback = (await recordAudio()).startPlayback(jest.fn());
+
+  stopPlayback();
+
+  expect(player.remove).toHaveBeenCalledTimes(1);
+});
+
+it.each([true, false])("deletes expo-audio's directory only if it exists (%s)", (exists) => {
+  const directory = { exists, delete: jest.fn() };
+  Directory.mockImplementation(() => directory);
+
+  voiceRecorder.deleteRecordings();
+
+  expect(Directory).toHaveBeenCalledWith(
+    'cache',
+    Platform.select({ ios: 'ExpoAudio', android: 'Audio' }),
+  );
+  expect(directory.delete).toHaveBeenCalledTimes(Number(exists));
+});

@@ -1,0 +1,68 @@
+import { getTrustedHeadingDeg, type LocationFix } from '@staulotse/core/locationFix';
+import {
+  jamReportSchema,
+  reportLocationSchema,
+  reportStateSchema,
+  type ReportLocation,
+} from '@staulotse/core/schemas/report';
+import * as z from 'zod';
+import { countdownSchema } from './countdown';
+
+const MAX_HISTORY_LENGTH = 5;
+
+const localReportSchema = jamReportSchema
+  .pick({ id: true, createdAt: true, category: true, voiceDurationS: true })
+  .extend({
+    location: reportLocationSchema.nullable().catch(null),
+    /** `failed` is a permanent refusal. A request in flight (`sent`) does not survive a restart. */
+    state: z
+      .enum([...reportStateSchema.options, 'failed'])
+      .overwrite((state) => (state === 'sent' ? 'queued' : state)),
+    detailsWindow: countdownSchema,
+    hasVoiceFailed: z.boolean().catch(false),
+  });
+
+/** A report as the phone stores it. Its times are on the phone's clock. */
+export type LocalReport = z.infer<typeof localReportSchema>;
+
+export const reportQueueSchema = z.object({
+  /** Oldest first. A corrupt report is dropped without affecting the others. */
+  reports: z
+    .array(localReportSchema.nullable().catch(null))
+    .transform((reports) => reports.filter((report) => report !== null))
+    .catch([]),
+  /** Runs until the user may report again. */
+  cooldown: countdownSchema,
+  /** Runs until the `Retry-After` of the latest 429 response has passed. */
+  retryAfter: countdownSchema,
+});
+export type ReportQueueState = z.infer<typeof reportQueueSchema>;
+
+export function convertFixToLocation(fix: LocationFix | null | undefined): ReportLocation | null {
+  return localReportSchema.shape.location.parse(
+    fix && { ...fix, headingDeg: getTrustedHeadingDeg(fix) },
+  );
+}
+
+export function createLocalReport(id: string, now: Date, fix?: LocationFix): LocalReport {
+  return {
+    id,
+    createdAt: now.toISOString(),
+    location: convertFixToLocation(fix),
+    state: 'queued',
+    category: null,
+    voiceDurationS: null,
+    detailsWindow: null,
+    hasVoiceFailed: false,
+  };
+}
+
+export function isPendingReport({ state }: LocalReport): boolean {
+  return state === 'queued' || state === 'sent';
+}
+
+/** Keeps the latest reports and every pending one. */
+export function trimReportHistory(reports: readonly LocalReport[]): LocalReport[] {
+  const firstKeptIndex = reports.length - MAX_HISTORY_LENGTH;
+  return reports.filter((report, index) => index >= firstKeptIndex || isPendingReport(report));
+}
