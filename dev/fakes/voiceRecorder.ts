@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { VoiceRecorder, VoiceRecording } from '@/lib/services/voiceRecorder';
+import { buildAdtsAudio } from '../testing/adtsAudio';
+import { createFakePermissionService, type FakePermissionService } from './permission';
+
+export interface FakeVoiceRecorder extends VoiceRecorder, FakePermissionService {
+  audio: StoreApi<{ isRecording: boolean; isPlaying: boolean; fileCount: number }>;
+}
+
+/** Records a tone as real AAC, as long as the time between the start and the finish. */
+export function createFakeVoiceRecorder(): FakeVoiceRecorder {
+  const audio = createStore(() => ({ isRecording: false, isPlaying: false, fileCount: 0 }));
+
+  function createRecording(durationMs: number): VoiceRecording {
+    return {
+      durationMs,
+      formPart: new Blob([buildAdtsAudio(durationMs)], { type: 'audio/aac' }),
+      startPlayback(onFinish) {
+        audio.setState({ isPlaying: true });
+        const timer = setTimeout(onFinish, durationMs);
+        return () => {
+          clearTimeout(timer);
+          audio.setState({ isPlaying: false });
+        };
+      },
+    };
+  }
+
+  return {
+    ...createFakePermissionService(),
+    audio,
+    async startRecording(maxDurationMs) {
+      const startedAtMs = Date.now();
+      audio.setState(({ fileCount }) => ({ isRecording: true, fileCount: fileCount + 1 }));
+      return {
+        async finishRecording() {
+          audio.setState({ isRecording: false });
+          return createRecording(Math.min(Date.now() - startedAtMs, maxDurationMs));
+        },
+      };
+    },
+    deleteRecordings: () => audio.setState({ fileCount: 0 }),
+  };
+}
