@@ -1,4 +1,5 @@
 import { calculateBearingDeg, decodePath, interpolatePath } from './geometry';
+import { memoizeByIdentity } from './memoize';
 import type { Coordinate } from './schemas/common';
 import type { HazardSpot } from './schemas/hazard';
 import type { Segment } from './schemas/segment';
@@ -11,6 +12,8 @@ const ENTRY_LENGTH_M = 100;
 /** A point that drive mode warns about. */
 export interface DriveHazard extends HazardSpot {
   isSpeedCheck?: boolean;
+  /** The section that starts at this point, in the direction of travel. */
+  sectionPath?: readonly Coordinate[];
 }
 
 interface HazardSources {
@@ -19,14 +22,17 @@ interface HazardSources {
   speedChecks?: readonly SpeedCheck[];
 }
 
-function getPathEntry(path: readonly Coordinate[]): Coordinate & { bearingDeg: number | null } {
+function getPathEntry(
+  path: readonly Coordinate[],
+): Coordinate & Pick<DriveHazard, 'bearingDeg' | 'sectionPath'> {
   if (path.length === 1) return { ...path[0], bearingDeg: null };
   const bearingDeg = calculateBearingDeg(path[0], interpolatePath(path, ENTRY_LENGTH_M));
-  return { ...path[0], bearingDeg };
+  return { ...path[0], bearingDeg, sectionPath: path };
 }
 
 /** A section is announced where it is entered. One without an opposite has an entry at each end. */
-function convertSegment({ id, name, geometry, oppositeSegmentId }: Segment): DriveHazard[] {
+const convertSegment = memoizeByIdentity((segment: Segment): DriveHazard[] => {
+  const { id, name, geometry, oppositeSegmentId } = segment;
   const path = decodePath(geometry);
   const hazard: DriveHazard = {
     ...getPathEntry(path),
@@ -36,7 +42,7 @@ function convertSegment({ id, name, geometry, oppositeSegmentId }: Segment): Dri
   };
   if (path.length === 1 || oppositeSegmentId !== null) return [hazard];
   return [hazard, { ...hazard, ...getPathEntry([...path].reverse()), id: `segment-end:${id}` }];
-}
+});
 
 function convertSpeedCheck({ id, lat, lng, roadName }: SpeedCheck): DriveHazard {
   return {

@@ -1,7 +1,8 @@
-import { buildHazardSpot } from '@staulotse/dev/testing/builders';
+import { buildHazardSpot, buildSegment } from '@staulotse/dev/testing/builders';
 import { buildApproachFix, buildFollowingHazardSpot } from '@staulotse/dev/testing/fixes';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { collectDriveHazards } from './driveHazards';
 import { advanceDrive, INITIAL_DRIVE_STATE } from './driveTracker';
 
 const HAZARD = buildHazardSpot({ lat: 48.28, lng: 14.3, radiusM: 100 });
@@ -95,6 +96,49 @@ describe('a hazard that applies northbound only', () => {
     const fix = buildApproachFix(0, { lng: 14.296, headingDeg: 90 });
 
     expect(listWarningDistancesM([fix], { hazards })).toEqual([]);
+  });
+});
+
+describe('a hazardous section of 5 km northbound', () => {
+  function buildSectionConditions(oppositeSegmentId = 'southbound') {
+    const path = buildFixes([0, -5000]);
+    const segments = [buildSegment({ hazard: true, path, oppositeSegmentId })];
+    return { hazards: collectDriveHazards({ segments }, new Date()) };
+  }
+
+  it('warns a driver who joins it after its start, at once', () => {
+    expect(listWarningDistancesM(buildFixes([-900, -950]), buildSectionConditions())).toEqual([0]);
+  });
+
+  it('warns once over its whole length', () => {
+    const fixes = buildFixes([400, -100, -2100, -2200, -2300, -2400, -5100]);
+
+    expect(listWarningDistancesM(fixes, buildSectionConditions())).toEqual([400]);
+  });
+
+  it.each([
+    ['in the opposite direction', buildApproachFix(-900, { headingDeg: 180 })],
+    ['on a crossing road', buildApproachFix(-900, { headingDeg: 90 })],
+    ['on a parallel road 75 m away', buildApproachFix(-900, { lng: 14.301 })],
+    ['for a driver who joins the road at its end', buildApproachFix(-4990)],
+  ])('is silent %s', (_, fix) => {
+    expect(listWarningDistancesM([fix], buildSectionConditions())).toEqual([]);
+  });
+
+  it('warns a driver who joins it southbound if it has no opposite', () => {
+    const fixes = buildFixes([-900], { headingDeg: 180 });
+
+    expect(listWarningDistancesM(fixes, buildSectionConditions(null))).toEqual([0]);
+  });
+
+  it('is displayed while the car is on it', () => {
+    expect(startDriveAt(-3000, buildSectionConditions()).displayedApproach.phase).toBe('onSection');
+  });
+
+  it('does not hide a near hazard', () => {
+    const hazards = [...buildSectionConditions().hazards, buildFollowingHazardSpot(3400)];
+
+    expect(startDriveAt(-3000, { hazards }).displayedApproach.hazard.id).toBe('hazard-at-3400');
   });
 });
 

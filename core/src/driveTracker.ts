@@ -1,11 +1,20 @@
 import type { DriveHazard } from './driveHazards';
-import { calculateAngleDeg, calculateBearingDeg, calculateDistanceM } from './geometry';
+import {
+  calculateAngleDeg,
+  calculateBearingDeg,
+  calculateDistanceM,
+  calculateDistanceToPathM,
+  calculatePathLengthM,
+  projectOntoPath,
+} from './geometry';
 import { getTrustedHeadingDeg, isFixAccurate, isMoving, type LocationFix } from './locationFix';
 import type { Coordinate } from './schemas/common';
 
 const MAX_APPROACH_ANGLE_DEG = 45;
 // Allows for a bend before a directional hazard, and still excludes a crossing road.
 const MAX_DIRECTION_DEVIATION_DEG = 80;
+// Covers the GPS error and the distance from a lane to the section's line.
+const SECTION_TOLERANCE_M = 50;
 const MAX_DISPLAY_DISTANCE_M = 5000;
 const REARM_DISTANCE_M = 2000;
 // A single outlier must not re-arm a hazard.
@@ -20,8 +29,8 @@ interface Heading {
 }
 
 interface WarnedHazard {
-  /** Lets a hazard re-arm after it has left the feed. */
-  position: Coordinate;
+  /** The hazard's point or section. It lets a hazard re-arm after it has left the feed. */
+  path: readonly Coordinate[];
   distantFixCount: number;
 }
 
@@ -36,16 +45,16 @@ export interface HazardApproach {
   hazard: DriveHazard;
   distanceM: number;
   /**
-   * `near`: ahead, below the warning distance. `inside`: otherwise within the hazard's radius.
-   * `distant`: ahead, beyond both.
+   * `onSection`: driving along its `sectionPath`; `distanceM` is 0. `near`: ahead, below the warning
+   * distance. `inside`: otherwise within the hazard's radius. `distant`: ahead, beyond both.
    */
-  phase: 'near' | 'inside' | 'distant';
+  phase: 'onSection' | 'near' | 'inside' | 'distant';
 }
 
 interface DriveConditions {
   hazards: readonly DriveHazard[];
   hazardDistanceM: number;
-  /** While false, a hazard stays armed: it is announced later if it is still `near`. */
+  /** While false, a hazard stays armed: it is announced later if it is still due. */
   canWarn: boolean;
 }
 
@@ -54,6 +63,10 @@ interface DriveStep {
   displayedApproach: HazardApproach | null;
   /** The hazards to announce now, nearest first. */
   warnings: HazardApproach[];
+}
+
+export function hasReachedHazard({ phase }: HazardApproach): boolean {
+  return phase === 'onSection' || phase === 'inside';
 }
 
 function updateHeading(heading: Heading | null, fix: LocationFix): Heading {
@@ -69,13 +82,28 @@ function updateHeading(heading: Heading | null, fix: LocationFix): Heading {
 function rearmDistantHazards(state: DriveState, fix: LocationFix): Map<string, WarnedHazard> {
   const warnedHazardsById = new Map<string, WarnedHazard>();
   for (const [id, warnedHazard] of state.warnedHazardsById) {
-    const isDistant = calculateDistanceM(fix, warnedHazard.position) > REARM_DISTANCE_M;
+    const isDistant = calculateDistanceToPathM(fix, warnedHazard.path) > REARM_DISTANCE_M;
     const distantFixCount = isDistant ? warnedHazard.distantFixCount + 1 : 0;
     if (distantFixCount < REARM_FIX_COUNT) {
-      warnedHazardsById.set(id, { position: warnedHazard.position, distantFixCount });
+      warnedHazardsById.set(id, { path: warnedHazard.path, distantFixCount });
     }
   }
   return warnedHazardsById;
+}
+
+function isOnSection(
+  position: Coordinate,
+  headingDeg: number,
+  { sectionPath }: DriveHazard,
+): boolean {
+  if (!sectionPath || calculateDistanceToPathM(position, sectionPath) > SECTION_TOLERANCE_M) {
+    return false;
+  }
+  const { offsetM, bearingDeg } = projectOntoPath(position, sectionPath);
+  // A driver who turns in at the junction where the section ends does not use the section.
+  const maxOffsetM = calculatePathLengthM(sectionPath) - SECTION_TOLERANCE_M;
+  const deviationDeg = calculateAngleDeg(headingDeg, bearingDeg ?? headingDeg);
+  return offsetM > 0 && offsetM < maxOffsetM && deviationDeg <= MAX_APPROACH_ANGLE_DEG;
 }
 
 /** Returns the hazards that concern a driver at `position`, nearest first. */
@@ -85,6 +113,8 @@ function findApproaches(
   { hazards, hazardDistanceM }: DriveConditions,
 ): HazardApproach[] {
   function classifyHazard(hazard: DriveHazard): HazardApproach | null {
+    if (isOnSection(position, headingDeg, hazard))
+      return { hazard, distanceM: 0, phase: 'onSection' };
     const deviationDeg = calculateAngleDeg(headingDeg, hazard.bearingDeg ?? headingDeg);
     if (deviationDeg > MAX_DIRECTION_DEVIATION_DEG) return null;
     const distanceM = calculateDistanceM(position, hazard);
@@ -114,20 +144,20 @@ export function advanceDrive(
   const heading = updateHeading(state.heading, fix);
   const approaches =
     heading.headingDeg === null ? [] : findApproaches(fix, heading.headingDeg, conditions);
-  const nearApproaches = approaches.filter(({ phase }) => phase === 'near');
-  const insideApproach = approaches.find(({ phase }) => phase === 'inside');
+  const dueApproaches = approaches.filter(({ phase }) => phase === 'near' || phase === 'onSection');
 
   const warnedHazardsById = rearmDistantHazards(state, fix);
   const warnings = conditions.canWarn
-    ? nearApproaches.filter(({ hazard }) => !warnedHazardsById.has(hazard.id))
+    ? dueApproaches.filter(({ hazard }) => !warnedHazardsById.has(hazard.id))
     : [];
   for (const { hazard } of warnings) {
-    warnedHazardsById.set(hazard.id, { position: hazard, distantFixCount: 0 });
+    warnedHazardsById.set(hazard.id, { path: hazard.sectionPath ?? [hazard], distantFixCount: 0 });
   }
 
-  return {
-    state: { heading, warnedHazardsById },
-    displayedApproach: nearApproaches[0] ?? insideApproach ?? approaches[0] ?? null,
-    warnings,
-  };
+  const displayedApproach =
+    approaches.find(({ phase }) => phase === 'near') ??
+    approaches.find(hasReachedHazard) ??
+    approaches[0] ??
+    null;
+  return { state: { heading, warnedHazardsById }, displayedApproach, warnings };
 }

@@ -1,4 +1,4 @@
-import type { HazardApproach } from '@staulotse/core/driveTracker';
+import { hasReachedHazard, type HazardApproach } from '@staulotse/core/driveTracker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,10 +44,10 @@ function StatusCard({ status }: { status: keyof typeof STATUS_ICONS }): ReactNod
   );
 }
 
-function ApproachCard({ hazard, distanceM, phase }: HazardApproach): ReactNode {
+function ApproachCard({ approach }: { approach: HazardApproach }): ReactNode {
   const { t } = useTranslation();
-  const { isSpeedCheck, description } = hazard;
-  const isHighlighted = phase !== 'distant';
+  const { isSpeedCheck, description } = approach.hazard;
+  const isHighlighted = approach.phase !== 'distant';
   const color = isHighlighted ? 'inverseText' : 'primaryText';
   return (
     <PanelCard
@@ -62,7 +62,9 @@ function ApproachCard({ hazard, distanceM, phase }: HazardApproach): ReactNode {
         adjustsFontSizeToFit
         style={styles.distance}
       >
-        {phase === 'inside' ? t('drive.insideHazard') : formatDistance(distanceM, t)}
+        {hasReachedHazard(approach)
+          ? t('drive.insideHazard')
+          : formatDistance(approach.distanceM, t)}
       </DriveText>
       <DriveText variant="title" color={color} numberOfLines={2}>
         {isSpeedCheck ? t('drive.speedCheck', { roadName: description }) : description}
@@ -78,7 +80,7 @@ interface HazardPanelProps {
 
 export function HazardPanel({ reading, hasHazardData }: HazardPanelProps): ReactNode {
   if (!reading.fix) return <StatusCard status="waitingForGps" />;
-  if (reading.displayedApproach) return <ApproachCard {...reading.displayedApproach} />;
+  if (reading.displayedApproach) return <ApproachCard approach={reading.displayedApproach} />;
   return <StatusCard status={hasHazardData ? 'noHazard' : 'noHazardData'} />;
 }
 

@@ -18,8 +18,9 @@ export function formatDistance(distanceM: number, t: TFunction): string {
 
 /** Names the first of the non-empty `warnings` and counts the others, so the speech stays short. */
 export function formatSpokenWarning(warnings: readonly HazardApproach[], t: TFunction): string {
-  const [{ hazard, distanceM }, ...furtherWarnings] = warnings;
-  const sentence = t(hazard.isSpeedCheck ? 'drive.speech.speedCheck' : 'drive.speech.hazard', {
+  const [{ hazard, distanceM, phase }, ...furtherWarnings] = warnings;
+  const hazardKind = hazard.isSpeedCheck ? 'speedCheck' : 'hazard';
+  const sentence = t(`drive.speech.${phase === 'onSection' ? phase : hazardKind}`, {
     distanceM: roundDistanceM(distanceM, SPOKEN_DISTANCE_STEP_M),
     name: hazard.description,
   });

@@ -61,6 +61,16 @@ describe('a warning', () => {
     expect(listSpokenTexts()).toEqual([WARNING_TEXT]);
   });
 
+  it('names no distance when the driver joins a hazardous section', async () => {
+    const path = [HAZARD_POSITION, { lat: 48.3, lng: 14.3 }];
+    const segments = [buildSegment({ name: 'Bindermichl – Voest', hazard: true, path })];
+    const { driveTo, listSpokenTexts } = await openDrive({ feeds: { segments } });
+
+    await driveTo(-900);
+
+    expect(listSpokenTexts()).toEqual(['Caution on this section: Bindermichl – Voest.']);
+  });
+
   it.each([
     [true, ['Speed check in 500 metres.']],
     [false, []],

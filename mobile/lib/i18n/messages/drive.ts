@@ -44,6 +44,7 @@ export const driveMessages = defineMessages({
     nextReport: 'Next report in {{countdown}}',
     speech: {
       hazard: 'Caution, in {{distanceM}} metres: {{name}}.',
+      onSection: 'Caution on this section: {{name}}.',
       speedCheck: 'Speed check in {{distanceM}} metres.',
       furtherWarnings_one: 'One more just after it.',
       furtherWarnings_other: '{{count}} more just after it.',
@@ -101,6 +102,7 @@ export const driveMessages = defineMessages({
     nextReport: 'Nächste Meldung in {{countdown}}',
     speech: {
       hazard: 'Achtung, in {{distanceM}} Metern: {{name}}.',
+      onSection: 'Vorsicht auf diesem Abschnitt: {{name}}.',
       speedCheck: 'Radarkontrolle in {{distanceM}} Metern.',
       furtherWarnings_one: 'Kurz danach folgt eine weitere Stelle.',
       furtherWarnings_other: 'Kurz danach folgen {{count}} weitere Stellen.',
