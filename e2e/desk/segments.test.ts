@@ -134,7 +134,7 @@ test('an exported file restores the network', async ({ deskPage }) => {
 test('a refused import names the cause', async ({ deskPage }) => {
   await importHotspot(deskPage, [48.3, 14.3]);
 
-  await expect(deskPage.getByText('latitude and longitude are swapped')).toBeVisible();
+  await expect(deskPage.getByText('Latitude and longitude are swapped')).toBeVisible();
 });
 
 test.describe('in German', () => {

@@ -4,11 +4,16 @@ import { createTextSchema, idSchema } from '../common';
 // Pairs of numbers. A number is up to five continuation characters and a final character.
 const ENCODED_POLYLINE_PATTERN = /^(?:(?:[_-~]{0,5}[?-^]){2})+$/;
 
+/** Pasted text can hold line breaks, tabs and no-break spaces; each run becomes one space. */
+function createLabelSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
 /** Body of `POST /admin/segments`. The number of points in `geometry` determines the kind. */
 export const segmentInputSchema = z.object({
-  name: createTextSchema(120),
-  road: createTextSchema(40).nullable().default(null),
-  direction: createTextSchema(60).nullable().default(null),
+  name: createLabelSchema(120),
+  road: createLabelSchema(40).nullable().default(null),
+  direction: createLabelSchema(60).nullable().default(null),
   geometry: z
     .string('must be an encoded polyline of at least one point')
     .regex(ENCODED_POLYLINE_PATTERN),
@@ -18,16 +23,22 @@ export const segmentInputSchema = z.object({
 });
 export type SegmentInput = z.infer<typeof segmentInputSchema>;
 
-/** The `error.details` of a refused import, from which the traffic desk builds its own message. */
+/** The `error.details` of a refused import or line, from which the desk builds its own message. */
 export const importFailureSchema = z.object({
   reason: z.enum([
     'invalid_file',
+    'invalid_id',
+    'invalid_kind',
     'invalid_name',
+    'invalid_road',
+    'invalid_direction',
+    'invalid_boolean',
     'invalid_geometry',
     'swapped_coordinates',
     'projected_coordinates',
     'outside_austria',
     'duplicate_id',
+    'reused_id',
     'invalid_opposite',
   ]),
   /** The feature's number and, if it is valid, its name: `2 "Voestbrücke"`. */

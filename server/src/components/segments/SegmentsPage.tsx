@@ -7,7 +7,7 @@ import { toast } from 'sonner';
 import { SEGMENT_FILE_PATH, uploadSegmentFile } from '@server/lib/browser/changes';
 import { useSegments } from '@server/lib/browser/queries';
 import { ADMIN_API_PATH } from '@server/lib/browser/requestApi';
-import { formatImportError } from '@server/lib/i18n/formatting';
+import { formatRequestError } from '@server/lib/i18n/formatting';
 import { Page } from '../shell/Page';
 import { Banner } from '../ui/Banner';
 import { Button, getButtonClassName, IconButton } from '../ui/Button';
@@ -31,7 +31,7 @@ function ImportButton({
     try {
       toast.success(t('segments.imported', { ...(await uploadSegmentFile(file)) }));
     } catch (error) {
-      onErrorChange(formatImportError(error, t));
+      onErrorChange(formatRequestError(error, t));
     }
     setIsPending(false);
     // Otherwise choosing the corrected file again would fire no change event.

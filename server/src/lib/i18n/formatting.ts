@@ -39,12 +39,19 @@ export function formatDelay({ delayMin, delayType }: DelayInput, t: TFunction): 
   return delayType ? `${minutes} (${t(`common.delayTypes.${delayType}`)})` : minutes;
 }
 
+function formatInvalidInput({ message, details }: RequestError, t: TFunction): string {
+  const { reason, feature } = importFailureSchema.safeParse(details).data ?? {};
+  if (!reason) return t('common.errors.invalidInput', { cause: message });
+  const cause = t(`segments.importFailures.${reason}`);
+  return feature ? t('segments.featureFailure', { feature, cause }) : cause;
+}
+
 /** `conflictMessage` explains what a 409 response means for the failed request. */
 export function formatRequestError(error: unknown, t: TFunction, conflictMessage?: string): string {
   if (!(error instanceof RequestError)) return t('common.errors.network');
   switch (error.status) {
     case 400:
-      return t('common.errors.invalidInput', { cause: error.message });
+      return formatInvalidInput(error, t);
     case 401:
       return t('common.errors.sessionEnded');
     case 403:
@@ -60,11 +67,4 @@ export function formatRequestError(error: unknown, t: TFunction, conflictMessage
     default:
       return t('common.errors.server');
   }
-}
-
-export function formatImportError(error: unknown, t: TFunction): string {
-  const failure =
-    error instanceof RequestError && importFailureSchema.safeParse(error.details).data;
-  if (!failure) return formatRequestError(error, t);
-  return t(`segments.importFailures.${failure.reason}`, { feature: failure.feature });
 }

@@ -8,11 +8,12 @@ import { ImportError, parseWithReason } from './importError';
 // Wider than the region, so that a feeder road may begin outside it.
 const AUSTRIA_BOUNDS: Bounds = { south: 46.3, west: 9.4, north: 49.1, east: 17.2 };
 
+const degreesSchema = z.number('must be a number');
 // Values after longitude and latitude, such as elevation, are ignored.
 const positionSchema = z
-  .tuple([z.number(), z.number()], z.unknown(), 'must be [longitude, latitude]')
+  .tuple([degreesSchema, degreesSchema], z.unknown(), 'must be [longitude, latitude]')
   .transform(([lng, lat]): Coordinate => ({ lat, lng }));
-const lineSchema = z.array(positionSchema).min(2, 'must have at least 2 positions');
+const lineSchema = z.array(positionSchema, 'must have at least 2 positions').min(2);
 const SINGLE_PART_MESSAGE = 'must have exactly one part; merge the parts or split the feature';
 
 const geometrySchema = z.discriminatedUnion(

@@ -4,7 +4,7 @@ import { ApiError } from '../errors';
 export class ImportError extends ApiError {
   constructor(
     message: string,
-    override readonly details: Partial<ImportFailure>,
+    override readonly details: ImportFailure,
   ) {
     super('invalid_input', message);
   }
@@ -25,7 +25,7 @@ export function parseWithReason<Output>(
 export function createFeatureError(
   { index, name }: { index: number; name: string | undefined },
   cause: string,
-  reason: ImportFailure['reason'] | undefined,
+  reason: ImportFailure['reason'],
 ): ImportError {
   const feature = name === undefined ? `${index + 1}` : `${index + 1} "${name}"`;
   return new ImportError(`Feature ${feature}: ${cause}`, { reason, feature });

@@ -47,12 +47,39 @@ describe('accepted files', () => {
   it.each([
     [1, true],
     ['TRUE', true],
+    ['Ja', true],
     ['false', false],
+    ['nein', false],
     [0, false],
   ])('reads hazard %j as %s', async (hazard, expectedHazard) => {
     await importFeatures([buildFeature({ properties: { hazard } })]);
 
     expect(await listSegments()).toMatchObject([{ hazard: expectedHazard }]);
+  });
+
+  it('reads property names in any letter case', async () => {
+    const properties = { name: undefined, Name: 'Dornach', ID: 'a7-1', ROAD: 'A7' };
+
+    await importFeatures([buildFeature({ properties })]);
+
+    expect(await listSegments()).toMatchObject([{ id: 'a7-1', name: 'Dornach', road: 'A7' }]);
+  });
+
+  it.each([
+    [127, '127'],
+    ['Treffling\u00A0–\r\n Dornach', 'Treffling – Dornach'],
+  ])('reads the name %j as %j', async (name, expectedName) => {
+    await importFeatures([buildFeature({ properties: { name } })]);
+
+    expect(await listSegments()).toMatchObject([{ name: expectedName }]);
+  });
+
+  it('renames a segment whose id is a row number', async () => {
+    await importFeatures([buildFeature({ id: 0 })]);
+
+    await importFeatures([buildFeature({ id: 0, properties: { name: 'Dornach' } })]);
+
+    expect(await listSegments()).toMatchObject([{ id: '0', name: 'Dornach' }]);
   });
 
   it('imports a Point as a hotspot', async () => {
@@ -110,6 +137,7 @@ describe('refused files', () => {
       'coordinates must have exactly one part',
       { geometry: { type: 'MultiLineString', coordinates: [POSITIONS, POSITIONS] } },
     ],
+    ['coordinates.0 must be a number', { geometry: { type: 'Point', coordinates: ['14', 48] } }],
     ['geometry must be a Point or a LineString', { geometry: null }],
     ['kind must be "section"', { properties: { kind: 'hotspot' } }],
     [
@@ -126,6 +154,12 @@ describe('refused files', () => {
 
   it.each([
     ['invalid_name', { properties: { name: null } }],
+    ['invalid_id', { id: 'x'.repeat(201) }],
+    ['invalid_kind', { properties: { kind: 'hotspot' } }],
+    ['invalid_kind', { properties: { kind: 'bridge' } }],
+    ['invalid_road', { properties: { road: 'x'.repeat(41) } }],
+    ['invalid_direction', { properties: { direction: ['Nord'] } }],
+    ['invalid_boolean', { properties: { hazard: 'curve' } }],
     ['invalid_geometry', { geometry: null }],
     ['outside_austria', { geometry: { type: 'Point', coordinates: [2.35, 48.85] } }],
     ['duplicate_id', { id: 'first' }],
@@ -134,6 +168,23 @@ describe('refused files', () => {
     const result = importFeatures([buildFeature({ id: 'first' }), buildFeature(feature)]);
 
     await expect(result).rejects.toMatchObject({ details: { reason } });
+  });
+
+  it('reports the missing name of a feature whose properties are null', async () => {
+    await expect(importFeatures([{ ...buildFeature(), properties: null }])).rejects.toThrow(
+      'Feature 1: the property name is missing or empty',
+    );
+  });
+
+  it('does not replace a segment with an unrelated feature that has the same row number', async () => {
+    await importFeatures([buildFeature({ id: 0 })]);
+    const geometry = { type: 'Point', coordinates: POSITIONS[0] };
+
+    const result = importFeatures([
+      buildFeature({ id: 0, properties: { name: 'Haid' }, geometry }),
+    ]);
+
+    await expect(result).rejects.toThrow('id "0" belongs to the stored segment "Voestbrücke"');
   });
 
   it('reports the reason invalid_file for a file that is not JSON', async () => {

@@ -1,5 +1,6 @@
 import { indexById } from '@staulotse/core/collections';
 import type { Segment } from '@staulotse/core/schemas/segment';
+import { formatSegmentTitle } from '@staulotse/core/segmentName';
 import type { QueryFunction } from '../db/client';
 import { listSegments, lockSegments, upsertSegments } from '../db/segments';
 import { parseSegmentFeatures, type ImportedSegment } from './geoJsonFeatures';
@@ -22,6 +23,26 @@ function assertUniqueIds(segments: readonly ImportedSegment[]): void {
       throw createFeatureError({ index, name }, cause, 'duplicate_id');
     }
     indexesById.set(id, index);
+  });
+}
+
+/**
+ * geojson.io and QGIS number the features of each file from 0 or 1, so a second file would
+ * replace unrelated segments, and with them parts of commuters' routes.
+ */
+function assertNoReusedRowNumbers(
+  segments: readonly Segment[],
+  storedSegmentsById: ReadonlyMap<string, Segment>,
+): void {
+  segments.forEach((segment, index) => {
+    const { id, name, geometry } = segment;
+    const stored = storedSegmentsById.get(id);
+    if (!stored || !/^\d+$/.test(id)) return;
+    const storedTitle = formatSegmentTitle(stored);
+    if (storedTitle !== formatSegmentTitle(segment) && stored.geometry !== geometry) {
+      const cause = `id "${id}" belongs to the stored segment "${storedTitle}"; give the feature an id of its own`;
+      throw createFeatureError({ index, name }, cause, 'reused_id');
+    }
   });
 }
 
@@ -73,6 +94,7 @@ export async function importSegments(
   const segments = importedSegments.map((segment) =>
     mergeSegment(segment, storedSegmentsById.get(segment.id)),
   );
+  assertNoReusedRowNumbers(segments, storedSegmentsById);
   assertValidOpposites(segments, storedSegments);
   await upsertSegments(completeOppositeLinks(segments, storedSegments), runInTransaction);
 

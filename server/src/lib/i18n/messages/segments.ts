@@ -11,19 +11,26 @@ export const en = {
   export: 'Export',
   imported: 'Segments imported: {{createdCount, number}} new, {{updatedCount, number}} updated',
   importFailed: 'Nothing was imported',
+  featureFailure: 'Feature {{feature}}: {{cause}}',
   importFailures: {
     invalid_file: 'The file is not GeoJSON in UTF-8, or it has no features.',
-    invalid_name: 'Feature {{feature}}: the property “name” is missing or too long.',
-    invalid_geometry: 'Feature {{feature}}: the geometry must be one point or one continuous line.',
-    swapped_coordinates:
-      'Feature {{feature}}: latitude and longitude are swapped. GeoJSON puts the longitude first.',
-    projected_coordinates:
-      'Feature {{feature}}: the coordinates are projected. Export the layer in WGS 84 (EPSG:4326).',
-    outside_austria: 'Feature {{feature}}: the coordinates are outside Austria.',
+    invalid_id: 'The “id” is too long, or is neither text nor a number.',
+    invalid_kind: 'The property “kind” must be “section” for a line and “hotspot” for a point.',
+    invalid_name: 'The property “name” is missing or too long, or is not text.',
+    invalid_road: 'The property “road” is too long, or is not text.',
+    invalid_direction: 'The property “direction” is too long, or is not text.',
+    invalid_boolean: 'The properties “hazard” and “active” must be “yes”, “no” or empty.',
+    invalid_geometry:
+      'The geometry must be one point or one continuous line, with numbers as coordinates.',
+    swapped_coordinates: 'Latitude and longitude are swapped. GeoJSON puts the longitude first.',
+    projected_coordinates: 'The coordinates are projected. Export the layer in WGS 84 (EPSG:4326).',
+    outside_austria: 'The coordinates are outside Austria.',
     duplicate_id:
-      'Feature {{feature}}: an earlier feature has the same “id”, or has none and the same name, road and direction.',
+      'An earlier feature has the same “id”, or has none and the same name, road and direction.',
+    reused_id:
+      'A stored segment with another name and another line already has this number as its “id”. Give the feature an “id” of its own.',
     invalid_opposite:
-      'Feature {{feature}}: “oppositeSegmentId” must name another segment that is not paired with a third.',
+      '“oppositeSegmentId” must name another segment that is not paired with a third.',
   },
   name: 'Name',
   road: 'Road',
@@ -67,20 +74,29 @@ export const de: typeof en = {
   imported:
     'Abschnitte importiert: {{createdCount, number}} neu, {{updatedCount, number}} aktualisiert',
   importFailed: 'Es wurde nichts importiert',
+  featureFailure: 'Objekt {{feature}}: {{cause}}',
   importFailures: {
     invalid_file: 'Die Datei ist kein GeoJSON in UTF-8 oder enthält keine Objekte.',
-    invalid_name: 'Objekt {{feature}}: Das Attribut „name“ fehlt oder ist zu lang.',
+    invalid_id: 'Die „id“ ist zu lang oder weder Text noch Zahl.',
+    invalid_kind:
+      'Das Attribut „kind“ muss bei einer Linie „section“ und bei einem Punkt „hotspot“ lauten.',
+    invalid_name: 'Das Attribut „name“ fehlt, ist zu lang oder ist kein Text.',
+    invalid_road: 'Das Attribut „road“ ist zu lang oder kein Text.',
+    invalid_direction: 'Das Attribut „direction“ ist zu lang oder kein Text.',
+    invalid_boolean: 'Die Attribute „hazard“ und „active“ müssen „ja“, „nein“ oder leer sein.',
     invalid_geometry:
-      'Objekt {{feature}}: Die Geometrie muss ein Punkt oder eine durchgehende Linie sein.',
+      'Die Geometrie muss ein Punkt oder eine durchgehende Linie mit Zahlen als Koordinaten sein.',
     swapped_coordinates:
-      'Objekt {{feature}}: Breiten- und Längengrad sind vertauscht. In GeoJSON steht der Längengrad zuerst.',
+      'Breiten- und Längengrad sind vertauscht. In GeoJSON steht der Längengrad zuerst.',
     projected_coordinates:
-      'Objekt {{feature}}: Die Koordinaten sind projiziert. Exportieren Sie den Layer in WGS 84 (EPSG:4326).',
-    outside_austria: 'Objekt {{feature}}: Die Koordinaten liegen außerhalb Österreichs.',
+      'Die Koordinaten sind projiziert. Exportieren Sie den Layer in WGS 84 (EPSG:4326).',
+    outside_austria: 'Die Koordinaten liegen außerhalb Österreichs.',
     duplicate_id:
-      'Objekt {{feature}}: Ein früheres Objekt hat dieselbe „id“ oder, ohne „id“, denselben Namen samt Straße und Richtung.',
+      'Ein früheres Objekt hat dieselbe „id“ oder, ohne „id“, denselben Namen samt Straße und Richtung.',
+    reused_id:
+      'Ein gespeicherter Abschnitt mit anderem Namen und anderem Verlauf hat diese Nummer schon als „id“. Geben Sie dem Objekt eine eigene „id“.',
     invalid_opposite:
-      'Objekt {{feature}}: „oppositeSegmentId“ muss einen anderen Abschnitt nennen, der mit keinem dritten verbunden ist.',
+      '„oppositeSegmentId“ muss einen anderen Abschnitt nennen, der mit keinem dritten verbunden ist.',
   },
   name: 'Name',
   road: 'Straße',
