@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Typography } from '@/components/Typography';
 import { commonStyles, spacing } from '@/constants/theme';
 import { useRecentReports } from '@/lib/hooks/useRecentReports';
+import { useReportAnnouncements } from '@/lib/hooks/useReportAnnouncements';
 import { useReportCooldownMs } from '@/lib/hooks/useReportCooldown';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
@@ -18,6 +19,7 @@ export default function ReportScreen(): ReactNode {
   const { reportQueue } = useRuntime();
   const cooldownMs = useReportCooldownMs();
   const reports = useRecentReports();
+  useReportAnnouncements();
   const [latestReport, ...earlierReports] = reports;
   const hasCurrentReport =
     reports.length > 0 && (cooldownMs > 0 || latestReport.detailsWindow !== null);

@@ -50,7 +50,7 @@ export function ReportList({ title, reports }: ReportListProps): ReactNode {
   return (
     <>
       {title && <SectionHeading title={title} />}
-      <View aria-live="polite" style={commonStyles.card}>
+      <View style={commonStyles.card}>
         {reports.map((report, index) => (
           <View
             key={report.id}

@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@staulotse/core/duration';
 import { DEFAULT_FAKE_FIX } from '@staulotse/dev/fakes/locationService';
 import { screen } from 'expo-router/testing-library';
-import { buildErrorResponse } from '../mockReportApi';
+import { AccessibilityInfo } from 'react-native';
+import { buildErrorResponse, dropRequest } from '../mockReportApi';
 import { advanceTime, openTab, pressControl, setOnline } from '../renderApp';
 import { renderReportScreen } from '../reportScreen';
 
@@ -32,6 +33,30 @@ describe('sending', () => {
     await advanceTime(30_000);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('a screen reader', () => {
+  const listAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+  it('announces the receipt and the confirmation once each', async () => {
+    const { server } = await renderReportScreen();
+    await pressControl('Report jam');
+
+    server.reports[0].state = 'reviewed';
+    await advanceTime(MINUTE_MS);
+
+    expect(listAnnouncements()).toEqual(['Report received', 'Confirmed by the traffic desk']);
+  });
+
+  it('does not announce each failed attempt', async () => {
+    const { server } = await renderReportScreen();
+    server.interceptors.post = dropRequest;
+
+    await pressControl('Report jam');
+    await advanceTime(MINUTE_MS);
+
+    expect(listAnnouncements()).toEqual(['Will send when online']);
   });
 });
 
