@@ -28,8 +28,8 @@ export async function createReportQueueFixture() {
       await jest.advanceTimersByTimeAsync(0);
     },
     /** Returns the new report's id. */
-    async enqueueReport(fix) {
-      await fixture.queue.enqueueReport(fix);
+    async enqueueReport() {
+      await fixture.queue.enqueueReport();
       await jest.advanceTimersByTimeAsync(0);
       return fixture.listReports().at(-1).id;
     },

@@ -1,6 +1,10 @@
 import { SECOND_MS } from '@staulotse/core/duration';
 import { onlineManager } from '@tanstack/react-query';
-import { isPendingReport, type ReportQueueState } from '../reports/localReport';
+import {
+  convertFixToLocation,
+  isPendingReport,
+  type ReportQueueState,
+} from '../reports/localReport';
 import type { ReportQueue } from '../reports/reportQueue';
 import type { Runtime } from '../runtime';
 import type { DriveSession } from './driveSession';
@@ -36,7 +40,9 @@ export async function reportJamWhileDriving(
   { reportQueue, i18n }: Runtime,
   driveSession: DriveSession,
 ): Promise<void> {
-  await reportQueue.enqueueReport(driveSession.reading.getState().fix ?? undefined);
+  const { fix, headingDeg } = driveSession.reading.getState();
+  const location = convertFixToLocation(fix);
+  await reportQueue.enqueueReport(location && { ...location, headingDeg });
   if (onlineManager.isOnline()) await waitForDelivery(reportQueue);
   const outcome = getLatestReportOutcome(reportQueue.store.getState());
   await driveSession.speakMessage(i18n.t(`drive.speech.reportOutcomes.${outcome}`));

@@ -18,10 +18,12 @@ const REFRESH_ATTEMPT_INTERVAL_MS = 30 * SECOND_MS;
 export interface DriveReading {
   /** Null while there is no recent, accurate fix. */
   fix: LocationFix | null;
+  /** The direction of travel. Unlike the heading of `fix`, it is known at a standstill. */
+  headingDeg: number | null;
   displayedApproach: HazardApproach | null;
 }
 
-const EMPTY_READING: DriveReading = { fix: null, displayedApproach: null };
+const EMPTY_READING: DriveReading = { fix: null, headingDeg: null, displayedApproach: null };
 
 export interface DriveSession {
   reading: StoreApi<DriveReading>;
@@ -61,7 +63,11 @@ export function createDriveSession(runtime: Runtime): DriveSession {
       canWarn: driveSound && warningPlayback === null,
     });
     driveState = state;
-    publishReading({ fix: isFixAccurate(fix) ? fix : null, displayedApproach });
+    publishReading({
+      fix: isFixAccurate(fix) ? fix : null,
+      headingDeg: state.heading?.headingDeg ?? null,
+      displayedApproach,
+    });
     refreshFeedsIfDue();
     if (warnings.length === 0) return;
 

@@ -38,17 +38,21 @@ export const reportQueueSchema = z.object({
 });
 export type ReportQueueState = z.infer<typeof reportQueueSchema>;
 
-export function convertFixToLocation(fix: LocationFix | null | undefined): ReportLocation | null {
+export function convertFixToLocation(fix: LocationFix | null): ReportLocation | null {
   return localReportSchema.shape.location.parse(
     fix && { ...fix, headingDeg: getTrustedHeadingDeg(fix) },
   );
 }
 
-export function createLocalReport(id: string, now: Date, fix?: LocationFix): LocalReport {
+export function createLocalReport(
+  id: string,
+  now: Date,
+  location: ReportLocation | null,
+): LocalReport {
   return {
     id,
     createdAt: now.toISOString(),
-    location: convertFixToLocation(fix),
+    location,
     state: 'queued',
     category: null,
     voiceDurationS: null,

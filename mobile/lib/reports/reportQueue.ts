@@ -1,6 +1,9 @@
-import type { LocationFix } from '@staulotse/core/locationFix';
 import { REPORT_INTERVAL_MS } from '@staulotse/core/reportLimits';
-import { jamReportSchema, type JamReport } from '@staulotse/core/schemas/report';
+import {
+  jamReportSchema,
+  type JamReport,
+  type ReportLocation,
+} from '@staulotse/core/schemas/report';
 import { onlineManager } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { Session } from '../api/session';
@@ -29,10 +32,10 @@ const LOCATION_TIMEOUT_MS = 1000;
 export interface ReportQueue {
   store: PersistedStore<ReportQueueState>;
   /**
-   * Resolves once the report is stored on the phone. Without `knownFix` it asks for a fix before
-   * sending. It does nothing during the cooldown.
+   * Resolves once the report is stored on the phone. Without `knownLocation` it asks for a fix
+   * before sending. It does nothing during the cooldown.
    */
-  enqueueReport(knownFix?: LocationFix): Promise<void>;
+  enqueueReport(knownLocation?: ReportLocation | null): Promise<void>;
   addDetails(report: LocalReport, details: ReportDetails): Promise<DetailsOutcome>;
   closeDetailsWindow(reportId: string): Promise<void>;
   /** Copies the states that the traffic desk has set, and returns the server's reports. */
@@ -120,17 +123,17 @@ export async function loadReportQueue(dependencies: {
     }
   }
 
-  async function enqueueReport(knownFix?: LocationFix): Promise<void> {
+  async function enqueueReport(knownLocation: ReportLocation | null = null): Promise<void> {
     const now = new Date();
     const { reports, cooldown } = store.getState();
     // No `await` precedes the update, so the second call of a double tap sees the cooldown.
     if (getRemainingMs(cooldown, now.getTime()) > 0) return;
-    const report = createLocalReport(services.createUuid(), now, knownFix);
+    const report = createLocalReport(services.createUuid(), now, knownLocation);
     const pendingWrite = updateState({
       reports: trimReportHistory([...reports, report]),
       cooldown: createCooldown(report),
     });
-    if (!knownFix) pendingLocation = pendingWrite.then(() => attachLocation(report.id));
+    if (!knownLocation) pendingLocation = pendingWrite.then(() => attachLocation(report.id));
     await pendingWrite;
     isQueuedToastDue = true;
     if (!onlineManager.isOnline()) showQueuedToast();

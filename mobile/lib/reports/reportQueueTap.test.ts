@@ -37,11 +37,14 @@ it('sends the report without a location within 1.5 s if GPS does not respond', a
 });
 
 it.each([
-  ['uses a known fix', { lat: 48.2 }, { lat: 48.2, headingDeg: 160 }],
+  ['sends the position and the heading', { lat: 48.2 }, { lat: 48.2, headingDeg: 160 }],
   ['omits the heading at a standstill', { speedMps: 0 }, { headingDeg: null }],
   ['omits an accuracy that the API would refuse', { accuracyM: 5e6 }, { accuracyM: null }],
 ])('%s', async (_, fixOverrides, expected) => {
-  await fixture.enqueueReport({ ...DEFAULT_FAKE_FIX, ...fixOverrides });
+  const fix = { ...DEFAULT_FAKE_FIX, ...fixOverrides };
+  fixture.services.locationService.receiver.setState({ fix });
+
+  await fixture.enqueueReport();
 
   expect(fixture.server.reports).toMatchObject([expected]);
 });

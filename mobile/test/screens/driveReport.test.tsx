@@ -26,6 +26,14 @@ describe('"Report jam"', () => {
     expect(server.reports).toMatchObject([POSITION]);
   });
 
+  it('sends the direction of travel from before a standstill', async () => {
+    await drive.driveTo(0, { ...POSITION, speedMps: 0, headingDeg: 0 });
+
+    await pressControl('Report jam');
+
+    expect(server.reports).toMatchObject([{ headingDeg: POSITION.headingDeg }]);
+  });
+
   it('does not send a fix from before a GPS gap', async () => {
     await drive.setFix(null);
     await advanceTime(30_000);
