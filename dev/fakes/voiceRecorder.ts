@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { VoiceRecorder, VoiceRecording } from '@/lib/services/voiceRecorder';
+import type { VoiceRecorder } from '@/lib/services/voiceRecorder';
 import { buildAdtsAudio } from '../testing/adtsAudio';
 import { createFakePermissionService, type FakePermissionService } from './permission';
 
@@ -10,22 +10,6 @@ export interface FakeVoiceRecorder extends VoiceRecorder, FakePermissionService 
 /** Records a tone as real AAC, as long as the time between the start and the finish. */
 export function createFakeVoiceRecorder(): FakeVoiceRecorder {
   const audio = createStore(() => ({ isRecording: false, isPlaying: false, fileCount: 0 }));
-
-  function createRecording(durationMs: number): VoiceRecording {
-    return {
-      durationMs,
-      formPart: new Blob([buildAdtsAudio(durationMs)], { type: 'audio/aac' }),
-      startPlayback(onFinish) {
-        audio.setState({ isPlaying: true });
-        const timer = setTimeout(onFinish, durationMs);
-        return () => {
-          clearTimeout(timer);
-          audio.setState({ isPlaying: false });
-        };
-      },
-    };
-  }
-
   return {
     ...createFakePermissionService(),
     audio,
@@ -35,10 +19,21 @@ export function createFakeVoiceRecorder(): FakeVoiceRecorder {
       return {
         async finishRecording() {
           audio.setState({ isRecording: false });
-          return createRecording(Math.min(Date.now() - startedAtMs, maxDurationMs));
+          const durationMs = Math.min(Date.now() - startedAtMs, maxDurationMs);
+          return { uri: 'fake:recording', durationMs };
         },
       };
     },
+    startPlayback({ durationMs }, onFinish) {
+      audio.setState({ isPlaying: true });
+      const timer = setTimeout(onFinish, durationMs);
+      return () => {
+        clearTimeout(timer);
+        audio.setState({ isPlaying: false });
+      };
+    },
+    createFormPart: ({ durationMs }) =>
+      new Blob([buildAdtsAudio(durationMs)], { type: 'audio/aac' }),
     deleteRecordings: () => audio.setState({ fileCount: 0 }),
   };
 }

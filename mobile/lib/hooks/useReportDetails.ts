@@ -23,14 +23,18 @@ interface ReportDetailsForm {
 export function useReportDetails(report: LocalReport): ReportDetailsForm {
   const { t } = useTranslation();
   const { reportQueue } = useRuntime();
-  const [category, setCategory] = useState<ReportCategory>();
+  const [category, setCategory] = useState(report.detailsDraft.category);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const voiceDraft = useVoiceDraft();
+  const voiceDraft = useVoiceDraft(report.detailsDraft.recording);
   const { activity, recording } = useStore(voiceDraft.store);
   const remainingMs = useCountdownMs(report.detailsWindow);
 
   const isOpen = isSubmitting || (report.state === 'received' && remainingMs > 0);
   const hasInput = category !== undefined || recording !== undefined || activity === 'recording';
+
+  useEffect(() => {
+    void reportQueue.saveDetailsDraft(report.id, { category, recording });
+  }, [reportQueue, report.id, category, recording]);
 
   useEffect(() => {
     if (isOpen) return;

@@ -1,14 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { combineSubscriptions } from '../lifecycle';
 import { createVoiceDraft, type VoiceDraft } from '../reports/voiceDraft';
-import { useServices } from './useRuntime';
+import type { VoiceRecording } from '../services/voiceRecorder';
+import { useRuntime } from './useRuntime';
 
-/** The draft stops its audio when the user leaves the screen or the app, and is deleted on unmount. */
-export function useVoiceDraft(): VoiceDraft {
-  const { voiceRecorder } = useServices();
-  const voiceDraft = useMemo(() => createVoiceDraft(voiceRecorder), [voiceRecorder]);
+/** The draft stops its audio when the user leaves the screen or the app. */
+export function useVoiceDraft(initialRecording: VoiceRecording | undefined): VoiceDraft {
+  const { services, reportQueue } = useRuntime();
+  const [voiceDraft] = useState(() => createVoiceDraft(services.voiceRecorder, initialRecording));
 
   useFocusEffect(
     useCallback(() => {
@@ -18,7 +19,10 @@ export function useVoiceDraft(): VoiceDraft {
       return combineSubscriptions(unsubscribe, voiceDraft.stopAudio);
     }, [voiceDraft]),
   );
-  useEffect(() => () => void voiceDraft.discardRecording(), [voiceDraft]);
+  useEffect(
+    () => () => void voiceDraft.stopAudio().then(reportQueue.deleteExpiredRecordings),
+    [voiceDraft, reportQueue],
+  );
 
   return voiceDraft;
 }

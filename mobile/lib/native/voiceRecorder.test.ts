@@ -20,6 +20,7 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-file-system', () => ({ Directory: jest.fn(), Paths: { cache: 'cache' } }));
 
 const FILE_URI = 'file:///cache/recording.m4a';
+const RECORDING = { uri: FILE_URI, durationMs: 10_000 };
 const voiceRecorder = createVoiceRecorder();
 
 let recorder;
@@ -84,10 +85,15 @@ it('uses a bit rate at which 60 s take under half of 1 MB', async () => {
   expect((recorder.prepareToRecordAsync.mock.lastCall[0].bitRate * 60) / 8).toBeLessThan(500_000);
 });
 
-it("returns the duration and a file part for React Native's FormData", async () => {
-  expect(await recordAudio(10_000)).toMatchObject({
-    durationMs: 10_000,
-    formPart: { uri: FILE_URI, name: 'voice.m4a', type: 'audio/mp4' },
+it('returns the file and its duration', async () => {
+  expect(await recordAudio(10_000)).toEqual(RECORDING);
+});
+
+it("creates a file part for React Native's FormData", () => {
+  expect(voiceRecorder.createFormPart(RECORDING)).toEqual({
+    uri: FILE_URI,
+    name: 'voice.m4a',
+    type: 'audio/mp4',
   });
 });
 
@@ -98,7 +104,7 @@ it('reports the maximum duration after the automatic stop', async () => {
 it('keeps the file if the recorder sends no final status', async () => {
   recorder.finalStatus = null;
 
-  expect((await recordAudio()).formPart.uri).toBe(FILE_URI);
+  expect((await recordAudio()).uri).toBe(FILE_URI);
 });
 
 it('rejects if the stop resolves but its status has an error', async () => {
@@ -130,36 +136,70 @@ it('deactivates the audio session on iOS only', async () => {
   );
 });
 
-it.each([{ didJustFinish: true }, { error: 'Cannot decode' }])(
-  'ends the playback on the status %j',
-  async (status) => {
-    const player = { addListener: jest.fn(), play: jest.fn() };
-    createAudioPlayer.mockReturnValue(player);
-    const onFinish = jest.fn();
-    (await recordAudio()).startPlayback(onFinish);
-    const emitStatus = player.addListener.mock.lastCall[1];
+describe('playback', () => {
+  let player;
 
-    emitStatus({ playing: true });
-    emitStatus(status);
+  beforeEach(() => {
+    player = {
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
+      play: jest.fn(),
+      pause: jest.fn(),
+      remove: jest.fn(),
+      release: jest.fn(),
+    };
+    createAudioPlayer.mockReturnValue(player);
+  });
+
+  it('sets the playback mode, which a restart has reset', async () => {
+    voiceRecorder.startPlayback(RECORDING, jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(setAudioModeAsync.mock.calls).toEqual([[PLAYBACK_AUDIO_MODE]]);
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([{ didJustFinish: true }, { error: 'Cannot decode' }])(
+    'ends on the status %j',
+    (status) => {
+      const onFinish = jest.fn();
+      voiceRecorder.startPlayback(RECORDING, onFinish);
+      const emitStatus = player.addListener.mock.lastCall[1];
+
+      emitStatus({ playing: true });
+      emitStatus(status);
+
+      expect(onFinish).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  it('ends if the system refuses the audio session', async () => {
+    const onFinish = jest.fn();
+    player.play.mockImplementation(() => {
+      throw new Error('Session activation failed');
+    });
+
+    voiceRecorder.startPlayback(RECORDING, onFinish);
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(onFinish).toHaveBeenCalledTimes(1);
-  },
-);
+  });
 
-it("removes a stopped playback's player from expo-audio's registry", async () => {
-  const player = {
-    addListener: () => ({ remove: jest.fn() }),
-    play: jest.fn(),
-    pause: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-  };
-  createAudioPlayer.mockReturnValue(player);
-  const stopPlayback = (await recordAudio()).startPlayback(jest.fn());
+  it('does not start after an immediate stop', async () => {
+    const stopPlayback = voiceRecorder.startPlayback(RECORDING, jest.fn());
 
-  stopPlayback();
+    stopPlayback();
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(player.remove).toHaveBeenCalledTimes(1);
+    expect(player.play).not.toHaveBeenCalled();
+  });
+
+  it("removes its player from expo-audio's registry when it stops", () => {
+    const stopPlayback = voiceRecorder.startPlayback(RECORDING, jest.fn());
+
+    stopPlayback();
+
+    expect(player.remove).toHaveBeenCalledTimes(1);
+  });
 });
 
 it.each([true, false])("deletes expo-audio's directory only if it exists (%s)", (exists) => {

@@ -14,6 +14,7 @@ import {
 } from 'expo-audio';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import type { Unsubscribe } from '../services/common';
 import type { ActiveRecording, VoiceRecorder, VoiceRecording } from '../services/voiceRecorder';
 import { resolveWithinTimeout } from '../timeout';
 import { PLAYBACK_AUDIO_MODE, RECORDING_AUDIO_MODE } from './audioModes';
@@ -36,22 +37,28 @@ const RECORDING_OPTIONS: RecordingOptions = {
 // expo-audio has no option for the file's path. It records into this directory of the cache.
 const RECORDING_DIRECTORY_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
 
-function createRecording(uri: string, durationMs: number): VoiceRecording {
-  return {
-    durationMs,
-    // React Native's FormData takes a file descriptor where the DOM's type requires a Blob.
-    formPart: { uri, name: 'voice.m4a', type: 'audio/mp4' } as unknown as Blob,
-    startPlayback(onFinish) {
-      const player = createAudioPlayer({ uri });
-      const subscription = player.addListener('playbackStatusUpdate', (status) => {
-        if (status.didJustFinish || status.error) onFinish();
-      });
-      player.play();
-      return () => {
-        subscription.remove();
-        releasePlayer(player);
-      };
-    },
+function createFormPart({ uri }: VoiceRecording): Blob {
+  // React Native's FormData takes a file descriptor where the DOM's type requires a Blob.
+  return { uri, name: 'voice.m4a', type: 'audio/mp4' } as unknown as Blob;
+}
+
+function startPlayback({ uri }: VoiceRecording, onFinish: () => void): Unsubscribe {
+  const player = createAudioPlayer({ uri });
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.didJustFinish || status.error) onFinish();
+  });
+  let isStopped = false;
+  // After a restart no mode has been set, and iOS would obey the silent switch. `play` throws if
+  // iOS refuses the audio session, as it can during a call.
+  setAudioModeAsync(PLAYBACK_AUDIO_MODE)
+    .then(() => {
+      if (!isStopped) player.play();
+    })
+    .catch(onFinish);
+  return () => {
+    isStopped = true;
+    subscription.remove();
+    releasePlayer(player);
   };
 }
 
@@ -97,7 +104,7 @@ async function startRecording(maxDurationMs: number): Promise<ActiveRecording> {
         const status = await resolveWithinTimeout(finalStatus, FINAL_STATUS_TIMEOUT_MS);
         const uri = status ? status.url : recorder.uri;
         if (!uri) throw new Error(`The recorder produced no file: ${status?.error}`);
-        return createRecording(uri, Math.min(durationMs, maxDurationMs));
+        return { uri, durationMs: Math.min(durationMs, maxDurationMs) };
       } finally {
         await releaseRecorder(recorder);
       }
@@ -120,6 +127,8 @@ export function createVoiceRecorder(): VoiceRecorder {
     getPermission: () => getRecordingPermissionsAsync().then(convertPermissionResponse),
     requestPermission: () => requestRecordingPermissionsAsync().then(convertPermissionResponse),
     startRecording,
+    startPlayback,
+    createFormPart,
     deleteRecordings,
   };
 }

@@ -1,6 +1,7 @@
 import { getTrustedHeadingDeg, type LocationFix } from '@staulotse/core/locationFix';
 import {
   jamReportSchema,
+  reportCategorySchema,
   reportLocationSchema,
   reportStateSchema,
   type ReportLocation,
@@ -9,6 +10,12 @@ import * as z from 'zod';
 import { countdownSchema } from './countdown';
 
 const MAX_HISTORY_LENGTH = 5;
+
+const reportDetailsSchema = z.object({
+  category: reportCategorySchema.optional(),
+  recording: z.object({ uri: z.string(), durationMs: z.number() }).optional(),
+});
+export type ReportDetails = z.infer<typeof reportDetailsSchema>;
 
 const localReportSchema = jamReportSchema
   .pick({ id: true, createdAt: true, category: true, voiceDurationS: true })
@@ -19,6 +26,8 @@ const localReportSchema = jamReportSchema
       .enum([...reportStateSchema.options, 'failed'])
       .overwrite((state) => (state === 'sent' ? 'queued' : state)),
     detailsWindow: countdownSchema,
+    /** The input of the details card. */
+    detailsDraft: reportDetailsSchema.catch({}),
     hasVoiceFailed: z.boolean().catch(false),
   });
 
@@ -57,6 +66,7 @@ export function createLocalReport(
     category: null,
     voiceDurationS: null,
     detailsWindow: null,
+    detailsDraft: {},
     hasVoiceFailed: false,
   };
 }

@@ -22,10 +22,11 @@ import {
   reportQueueSchema,
   trimReportHistory,
   type LocalReport,
+  type ReportDetails,
   type ReportQueueState,
 } from './localReport';
 import { postReport } from './postReport';
-import { sendDetails, type DetailsOutcome, type ReportDetails } from './sendDetails';
+import { sendDetails, type DetailsOutcome } from './sendDetails';
 
 const LOCATION_TIMEOUT_MS = 1000;
 
@@ -36,8 +37,11 @@ export interface ReportQueue {
    * before sending. It does nothing during the cooldown.
    */
   enqueueReport(knownLocation?: ReportLocation | null): Promise<void>;
+  saveDetailsDraft(reportId: string, detailsDraft: ReportDetails): Promise<void>;
   addDetails(report: LocalReport, details: ReportDetails): Promise<DetailsOutcome>;
   closeDetailsWindow(reportId: string): Promise<void>;
+  /** Deletes the voice files, unless the latest report can still receive details. */
+  deleteExpiredRecordings(): void;
   /** Copies the states that the traffic desk has set, and returns the server's reports. */
   refreshReportStates(): Promise<JamReport[]>;
   /** The returned function stops every timer and request, and any further write to storage. */
@@ -55,6 +59,7 @@ export async function loadReportQueue(dependencies: {
   i18n: I18n;
 }): Promise<ReportQueue> {
   const { services, session, storage, i18n } = dependencies;
+  const { voiceRecorder } = services;
   const store = await loadPersistedStore('reports', reportQueueSchema, storage);
   const task = createRetryingTask(drainQueue);
   let abortController = new AbortController();
@@ -140,12 +145,19 @@ export async function loadReportQueue(dependencies: {
     task.requestRun();
   }
 
+  function deleteExpiredRecordings(): void {
+    const detailsWindow = store.getState().reports.at(-1)?.detailsWindow ?? null;
+    if (getRemainingMs(detailsWindow, Date.now()) === 0) voiceRecorder.deleteRecordings();
+  }
+
   return {
     store,
     enqueueReport,
+    deleteExpiredRecordings,
+    saveDetailsDraft: (reportId, detailsDraft) => updateReport(reportId, { detailsDraft }),
     async addDetails(report, details) {
-      const { signal } = abortController;
-      const { outcome, changes } = await sendDetails({ session, report, signal }, details);
+      const request = { session, voiceRecorder, report, signal: abortController.signal };
+      const { outcome, changes } = await sendDetails(request, details);
       await updateReport(report.id, changes);
       return outcome;
     },
@@ -164,7 +176,7 @@ export async function loadReportQueue(dependencies: {
     },
     start() {
       abortController = new AbortController();
-      services.voiceRecorder.deleteRecordings();
+      deleteExpiredRecordings();
       return combineSubscriptions(task.start(), () => abortController.abort());
     },
   };

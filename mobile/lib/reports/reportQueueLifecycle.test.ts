@@ -34,7 +34,7 @@ it('does not retry after the stop', async () => {
 it('does not retry a voice upload after the stop', async () => {
   fixture.server.interceptors.upload = dropRequest;
   await fixture.enqueueReport();
-  const recording = { formPart: new Blob([]) };
+  const recording = { uri: 'file:///voice.m4a', durationMs: 1000 };
   const pendingOutcome = fixture.queue.addDetails(fixture.listReports()[0], { recording });
   await jest.advanceTimersByTimeAsync(0);
 

@@ -2,30 +2,25 @@ import { SECOND_MS } from '@staulotse/core/duration';
 import {
   jamReportSchema,
   voiceUploadSchema,
-  type ReportCategory,
   type VoiceUpload,
 } from '@staulotse/core/schemas/report';
 import { HttpStatusCode } from 'axios';
 import type { Session } from '../api/session';
-import type { VoiceRecording } from '../services/voiceRecorder';
+import type { VoiceRecorder, VoiceRecording } from '../services/voiceRecorder';
 import { getApiErrorResponse } from './apiErrorResponse';
 import { getRemainingMs } from './countdown';
-import type { LocalReport } from './localReport';
+import type { LocalReport, ReportDetails } from './localReport';
 
 const MAX_UPLOAD_ATTEMPT_COUNT = 3;
 const MAX_UPLOAD_TIMEOUT_MS = 30 * SECOND_MS;
 const UPLOAD_RETRY_DELAY_MS = SECOND_MS;
 const MIN_RETRY_WINDOW_MS = 5 * SECOND_MS;
 
-export interface ReportDetails {
-  category?: ReportCategory;
-  recording?: VoiceRecording;
-}
-
 export type DetailsOutcome = 'added' | 'voiceFailed' | 'failed' | 'closed';
 
 interface DetailsRequest {
   session: Session;
+  voiceRecorder: VoiceRecorder;
   report: LocalReport;
   signal: AbortSignal;
 }
@@ -48,12 +43,12 @@ function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
 
 /** Resolves to undefined if every attempt fails. It leaves time in the window for the patch. */
 async function uploadVoice(
-  { session, report, signal }: DetailsRequest,
+  { session, voiceRecorder, report, signal }: DetailsRequest,
   recording: VoiceRecording,
 ): Promise<VoiceUpload | undefined> {
   const getWindowMs = (): number => getRemainingMs(report.detailsWindow, Date.now());
   const data = new FormData();
-  data.append('voice', recording.formPart);
+  data.append('voice', voiceRecorder.createFormPart(recording));
   for (let attemptCount = 1; ; attemptCount++) {
     // axios treats a timeout of 0 as none.
     const timeout = Math.min(Math.ceil(getWindowMs() / 2) || 1, MAX_UPLOAD_TIMEOUT_MS);

@@ -22,11 +22,14 @@ export interface VoiceDraft {
   discardRecording(): Promise<void>;
 }
 
-export function createVoiceDraft(voiceRecorder: VoiceRecorder): VoiceDraft {
+export function createVoiceDraft(
+  voiceRecorder: VoiceRecorder,
+  initialRecording: VoiceRecording | undefined,
+): VoiceDraft {
   const store = createStore<VoiceDraftState>(() => ({
     activity: 'idle',
     countdown: null,
-    recording: undefined,
+    recording: initialRecording,
   }));
   let stopActivity: (() => void) | undefined;
   let pendingRecording = Promise.resolve();
@@ -71,7 +74,7 @@ export function createVoiceDraft(voiceRecorder: VoiceRecorder): VoiceDraft {
     playRecording() {
       const { activity, recording } = store.getState();
       if (activity !== 'idle' || !recording) return;
-      const stopPlayback = recording.startPlayback(stopAudio);
+      const stopPlayback = voiceRecorder.startPlayback(recording, stopAudio);
       setActivity('playing', recording.durationMs);
       stopActivity = () => {
         stopPlayback();

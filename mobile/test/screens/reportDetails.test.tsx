@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@staulotse/core/duration';
 import { screen } from 'expo-router/testing-library';
 import { dropRequest } from '../mockReportApi';
-import { advanceTime, openTab, pressControl, setForeground } from '../renderApp';
+import { advanceTime, openTab, pressControl, setForeground, setOnline } from '../renderApp';
 import { renderReportScreen } from '../reportScreen';
 
 const WINDOW_CLOSED_TEXT = 'Too late for details. Your report did arrive.';
@@ -143,6 +143,58 @@ describe('the end of the window', () => {
 
     expect(getAudioState()).toMatchObject({ isRecording: false, fileCount: 0 });
   });
+});
+
+describe('a restart', () => {
+  async function renderUnsentDetails() {
+    const app = await renderDetails();
+    await pressControl('Weather', 'radio');
+    await recordVoice();
+    return app;
+  }
+
+  it('inside the window keeps the unsent details', async () => {
+    const { server, restartApp } = await renderUnsentDetails();
+
+    await restartApp(20_000);
+    await pressControl('Add details');
+
+    expect(server.reports).toMatchObject([{ category: 'weather', voiceKey: 'voice-key' }]);
+  });
+
+  it.each([
+    ['inside the window keeps', 20_000, 1],
+    ['after the window deletes', 2 * MINUTE_MS, 0],
+  ])('%s the file', async (_, downtimeMs, expectedFileCount) => {
+    const { getAudioState, restartApp } = await renderUnsentDetails();
+
+    await restartApp(downtimeMs);
+
+    expect(getAudioState().fileCount).toBe(expectedFileCount);
+  });
+
+  it('does not restore a discarded recording', async () => {
+    const { restartApp } = await renderUnsentDetails();
+    await pressControl('Discard recording');
+
+    await restartApp();
+
+    expect(screen.getByText('Record voice message')).toBeOnTheScreen();
+  });
+});
+
+it("does not give a new report the previous report's unsent details", async () => {
+  const { services } = await renderReportScreen();
+  await setOnline(services, false);
+  await pressControl('Report jam');
+  await advanceTime(4 * MINUTE_MS);
+  await setOnline(services, true);
+  await pressControl('Weather', 'radio');
+  await startRecording(5000);
+
+  await pressControl('Report jam');
+
+  expect(screen.getByRole('button', { name: 'Add details' })).toBeDisabled();
 });
 
 describe('recording', () => {
