@@ -9,7 +9,7 @@ jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(async () => null),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(async () => true),
 }));
 
@@ -17,6 +17,8 @@ const COORDS = { latitude: 48.28, longitude: 14.3, accuracy: 5, speed: 25, headi
 const LOCATION = { coords: COORDS, timestamp: 1000.4 };
 
 describe('getCurrentFix', () => {
+  beforeEach(() => Location.getLastKnownPositionAsync.mockResolvedValue(null));
+
   it('returns a cached fix of at most 15 s without starting the receiver', async () => {
     Location.getLastKnownPositionAsync.mockResolvedValueOnce(LOCATION);
 
@@ -30,7 +32,7 @@ describe('getCurrentFix', () => {
       headingDeg: 90,
       timestampMs: 1000,
     });
-    expect(Location.getLastKnownPositionAsync.mock.lastCall[0].maxAge).toBe(15_000);
+    expect(Location.getLastKnownPositionAsync.mock.calls[0][0].maxAge).toBe(15_000);
     expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
   });
 
@@ -52,14 +54,23 @@ describe('getCurrentFix', () => {
     });
   });
 
-  it('returns null when the receiver exceeds the timeout', async () => {
+  it('returns an older cached fix when the receiver exceeds the timeout', async () => {
+    Location.getLastKnownPositionAsync.mockImplementation(async ({ maxAge }) =>
+      maxAge >= 25_000 ? LOCATION : null,
+    );
+    Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+
+    expect(await locationService.getCurrentFix(1)).toMatchObject({ lat: 48.28 });
+  });
+
+  it('returns null when the receiver exceeds the timeout and nothing is cached', async () => {
     Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
 
     expect(await locationService.getCurrentFix(1)).toBeNull();
   });
 
   it('returns null without permission', async () => {
-    Location.getLastKnownPositionAsync.mockRejectedValueOnce(new Error('not authorized'));
+    Location.getLastKnownPositionAsync.mockRejectedValue(new Error('not authorized'));
 
     expect(await locationService.getCurrentFix(1000)).toBeNull();
   });

@@ -9,15 +9,30 @@ import { convertLocation, watchFixes } from './locationTask';
 import { convertPermissionResponse } from './permissions';
 
 const CACHED_FIX_REQUIREMENTS = { maxAge: 15 * SECOND_MS, requiredAccuracy: 100 };
+const FALLBACK_FIX_REQUIREMENTS = { maxAge: 30 * SECOND_MS };
 
-async function readCurrentFix(): Promise<LocationFix> {
-  const location =
+async function readCurrentLocation(): Promise<Location.LocationObject> {
+  return (
     (await Location.getLastKnownPositionAsync(CACHED_FIX_REQUIREMENTS)) ??
     (await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.High,
       mayShowUserSettingsDialog: false,
-    }));
-  return convertLocation(location);
+    }))
+  );
+}
+
+/** An idle receiver often needs longer than `timeoutMs`, and an older fix is better than none. */
+async function getCurrentFix(timeoutMs: number): Promise<LocationFix | null> {
+  const requests = [
+    readCurrentLocation(),
+    Location.getLastKnownPositionAsync(FALLBACK_FIX_REQUIREMENTS),
+  ];
+  // Both position calls reject without permission, and neither has a timeout option.
+  const [currentLocation, fallbackLocation] = await Promise.all(
+    requests.map((request) => resolveWithinTimeout(request, timeoutMs).catch(() => null)),
+  );
+  const location = currentLocation ?? fallbackLocation;
+  return location && convertLocation(location);
 }
 
 async function getAvailability(): Promise<LocationAvailability> {
@@ -31,8 +46,7 @@ export const locationService: LocationService = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermissionResponse),
   requestPermission: () =>
     Location.requestForegroundPermissionsAsync().then(convertPermissionResponse),
-  // Both position calls reject without permission, and neither has a timeout option.
-  getCurrentFix: (timeoutMs) => resolveWithinTimeout(readCurrentFix(), timeoutMs).catch(() => null),
+  getCurrentFix,
   getAvailability,
   // iOS has no public link to its location services.
   openServicesSettings: () =>
