@@ -5,6 +5,7 @@ import {
   setIsAudioActiveAsync,
 } from 'expo-audio';
 import { Directory } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { PLAYBACK_AUDIO_MODE, RECORDING_AUDIO_MODE } from './audioModes';
 import { createVoiceRecorder } from './voiceRecorder';
@@ -18,6 +19,10 @@ jest.mock('expo-audio', () => ({
   setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-file-system', () => ({ Directory: jest.fn(), Paths: { cache: 'cache' } }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 const FILE_URI = 'file:///cache/recording.m4a';
 const RECORDING = { uri: FILE_URI, durationMs: 10_000 };
@@ -126,6 +131,15 @@ it('releases the recorder and restores the playback mode if preparing fails', as
 
   expect(recorder.release).toHaveBeenCalledTimes(1);
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_AUDIO_MODE);
+});
+
+it('keeps the screen awake until the recording ends', async () => {
+  const activeRecording = await voiceRecorder.startRecording(60_000);
+  expect(activateKeepAwakeAsync.mock.calls).toEqual([['recording']]);
+
+  await activeRecording.finishRecording();
+
+  expect(deactivateKeepAwake.mock.calls).toEqual([['recording']]);
 });
 
 it('deactivates the audio session on iOS only', async () => {

@@ -13,6 +13,7 @@ import {
   type RecordingStatus,
 } from 'expo-audio';
 import { Directory, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import type { Unsubscribe } from '../services/common';
 import type { ActiveRecording, VoiceRecorder, VoiceRecording } from '../services/voiceRecorder';
@@ -22,6 +23,7 @@ import { convertPermissionResponse } from './permissions';
 import { releasePlayer } from './releasePlayer';
 
 const FINAL_STATUS_TIMEOUT_MS = SECOND_MS;
+const KEEP_AWAKE_TAG = 'recording';
 
 // Neither preset fits: LOW_QUALITY is AMR on Android, and 60 s of HIGH_QUALITY approach 1 MB.
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -73,8 +75,9 @@ function createRecorder(): AudioRecorder {
 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.release();
+  await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(console.warn);
   // iOS resumes other apps' audio only when the session is deactivated. On Android the same call
-  // would block all later playback. A failure of either call must not discard the recording.
+  // would block all later playback. A failure of these calls must not discard the recording.
   if (Platform.OS === 'ios') await setIsAudioActiveAsync(false).catch(console.warn);
   await setAudioModeAsync(PLAYBACK_AUDIO_MODE).catch(console.warn);
 }
@@ -85,6 +88,8 @@ async function startRecording(maxDurationMs: number): Promise<ActiveRecording> {
     recorder.addListener('recordingStatusUpdate', resolve);
   });
   try {
+    // The screen can lock after 30 s without a touch, which would end the recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     await setAudioModeAsync(RECORDING_AUDIO_MODE);
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record({ forDuration: maxDurationMs / SECOND_MS });
