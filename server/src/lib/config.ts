@@ -38,6 +38,7 @@ const configSchema = databaseConfigSchema.extend({
     .string('must be an http(s) URL template with {z}, {x} and {y}')
     .regex(/^https?:\/\/.*\{z\}/)
     .optional(),
+  MAP_TILE_ATTRIBUTION: z.string().optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

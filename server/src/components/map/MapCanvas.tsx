@@ -4,7 +4,7 @@ import { canvas, latLngBounds, type LatLngBounds } from 'leaflet';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapContainer, ScaleControl, TileLayer, useMap, ZoomControl } from 'react-leaflet';
-import { TileUrlContext } from './tileUrlContext';
+import { TileSourceContext } from './tileSourceContext';
 
 const FOCUS_MARGIN_M = 700;
 const CLICK_TOLERANCE_PX = 2;
@@ -38,10 +38,19 @@ function MapViewport({ focusGeometry }: Pick<MapCanvasProps, 'focusGeometry'>): 
   return null;
 }
 
+/** Replaces Leaflet's attribution control, which would parse `text` as HTML. */
+function MapAttribution({ text }: { text: string }): ReactNode {
+  return (
+    <p className="pointer-events-none absolute right-0 bottom-0 z-1000 max-w-[calc(100%-7rem)] rounded-tl-md bg-background/85 py-0.5 pr-2.5 pl-1.5 text-[11px] wrap-anywhere text-secondary">
+      {text}
+    </p>
+  );
+}
+
 /** Leaflet needs `window` on import, so load every module that uses this with `ssr: false`. */
 export function MapCanvas({ focusGeometry, children }: MapCanvasProps): ReactNode {
   const { t } = useTranslation();
-  const tileUrlTemplate = use(TileUrlContext);
+  const { urlTemplate, attribution } = use(TileSourceContext);
   const [renderer] = useState(() => canvas({ tolerance: CLICK_TOLERANCE_PX }));
   return (
     <MapContainer
@@ -50,13 +59,14 @@ export function MapCanvas({ focusGeometry, children }: MapCanvasProps): ReactNod
       minZoom={8}
       maxZoom={18}
       // Tiles are blurred between zoom levels.
-      zoomSnap={tileUrlTemplate ? 1 : 0.25}
+      zoomSnap={urlTemplate ? 1 : 0.25}
       zoomControl={false}
       attributionControl={false}
       doubleClickZoom={false}
       className="isolate size-full"
     >
-      {tileUrlTemplate && <TileLayer url={tileUrlTemplate} />}
+      {urlTemplate && <TileLayer url={urlTemplate} />}
+      {attribution && <MapAttribution text={attribution} />}
       <ZoomControl
         position="topright"
         zoomInTitle={t('common.zoomIn')}

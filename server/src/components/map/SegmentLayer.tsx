@@ -7,7 +7,7 @@ import { RoadBadge } from '../traffic/SegmentLabel';
 import type { MapColor } from './mapColors';
 import { MapMarker } from './MapMarker';
 import { SegmentShape } from './SegmentShape';
-import { TileUrlContext } from './tileUrlContext';
+import { TileSourceContext } from './tileSourceContext';
 import { useMapView } from './useMapView';
 
 const MAX_ROAD_LABEL_COUNT = 30;
@@ -60,7 +60,7 @@ export function SegmentLayer({
   getColor = getDefaultSegmentColor,
   onSelect,
 }: SegmentLayerProps): ReactNode {
-  const hasTiles = use(TileUrlContext) !== undefined;
+  const hasTiles = use(TileSourceContext).urlTemplate !== undefined;
   const { zoom } = useMapView();
   return (
     <>

@@ -1,20 +1,20 @@
 'use client';
 
 import type { ReactNode } from 'react';
-import { TileUrlContext } from '../map/tileUrlContext';
+import { TileSourceContext, type TileSource } from '../map/tileSourceContext';
 import { Sidebar } from './Sidebar';
 
 interface AdminShellProps {
   editorName: string;
-  tileUrlTemplate: string | undefined;
+  tileSource: TileSource;
   children: ReactNode;
 }
 
-export function AdminShell({ editorName, tileUrlTemplate, children }: AdminShellProps): ReactNode {
+export function AdminShell({ editorName, tileSource, children }: AdminShellProps): ReactNode {
   return (
     <div className="flex h-dvh min-h-128 min-w-180">
       <Sidebar editorName={editorName} />
-      <TileUrlContext value={tileUrlTemplate}>{children}</TileUrlContext>
+      <TileSourceContext value={tileSource}>{children}</TileSourceContext>
     </div>
   );
 }

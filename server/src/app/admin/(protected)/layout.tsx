@@ -15,8 +15,9 @@ export default async function ProtectedLayout({
   const requestHeaders = await headers();
   const editor = await findSessionEditor(requestHeaders);
   if (!editor) redirect(buildLoginUrl(parseReturnPath(requestHeaders.get(PAGE_PATH_HEADER))));
+  const { MAP_TILE_URL: urlTemplate, MAP_TILE_ATTRIBUTION: attribution } = getConfig();
   return (
-    <AdminShell editorName={editor.name} tileUrlTemplate={getConfig().MAP_TILE_URL}>
+    <AdminShell editorName={editor.name} tileSource={{ urlTemplate, attribution }}>
       {children}
     </AdminShell>
   );
