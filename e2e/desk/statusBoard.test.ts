@@ -85,6 +85,39 @@ test('V confirms a row and C clears the next one', async ({ deskPage }) => {
   ]);
 });
 
+test('a held C clears one row only', async ({ deskPage }) => {
+  await storeDelay(FIRST_SECTION, 7, 12);
+  await storeDelay(SECOND_SECTION, 9, 11);
+  await focusFirstRow(deskPage);
+
+  await deskPage.keyboard.down('c');
+  await deskPage.keyboard.down('c');
+
+  await expect(getRows(deskPage).filter({ hasText: '9 min' })).toBeFocused();
+});
+
+test('the second click of a double-click on "Clear" is ignored', async ({ deskPage }) => {
+  await storeDelay(FIRST_SECTION, 7, 12);
+  await storeDelay(SECOND_SECTION, 9, 11);
+  await deskPage.goto('/admin/statuses');
+  const clearButtons = getRows(deskPage).getByRole('button', { name: 'Clear' });
+
+  await clearButtons.nth(1).dispatchEvent('click', { detail: 2 });
+  await clearButtons.first().click();
+
+  await expect.poll(() => getDelayMin(FIRST_SECTION)).toBe(0);
+  expect(await getDelayMin(SECOND_SECTION)).toBe(9);
+});
+
+test('clearing a row names its segment and the delay that it had', async ({ deskPage }) => {
+  await storeDelay(FIRST_SECTION, 7, 12);
+  await focusFirstRow(deskPage);
+
+  await deskPage.keyboard.press('c');
+
+  await expect(deskPage.getByText('was 7 min')).toContainText(FIRST_SECTION.name);
+});
+
 test('clearing a selection leaves the other segments alone', async ({ deskPage }) => {
   await storeDelay(FIRST_SECTION, 7, 12);
   await storeDelay(SECOND_SECTION, 9, 11);

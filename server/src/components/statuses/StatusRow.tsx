@@ -111,7 +111,8 @@ export function StatusRow(props: StatusRowProps): ReactNode {
             icon={Eraser}
             label={t('statuses.clear')}
             tabIndex={-1}
-            onClick={() => onAction('clear')}
+            // A cleared row moves away, so the second click of a double-click hits the next row.
+            onClick={({ detail: clickCount }) => clickCount <= 1 && onAction('clear')}
             className="max-lg:hidden"
           />
           <IconButton icon={Pencil} label={t('common.edit')} tabIndex={-1} onClick={onEdit} />

@@ -50,8 +50,9 @@ export function StatusTable(props: StatusTableProps): ReactNode {
       arrowdown: () => focusRow(index + 1),
       arrowup: () => focusRow(index - 1),
       enter: () => editRow(index),
-      v: () => applyAndAdvance('confirm', index),
-      c: () => applyAndAdvance('clear', index),
+      // A key that is held down would otherwise run through the whole board.
+      v: event.repeat ? undefined : () => applyAndAdvance('confirm', index),
+      c: event.repeat ? undefined : () => applyAndAdvance('clear', index),
       x: () => toggleRow(index),
       ' ': () => toggleRow(index),
       '/': onSearch,
