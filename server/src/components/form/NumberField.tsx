@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import { parseNumberText } from '@server/lib/browser/fieldValues';
+import { parseIntegerText, parseNumberText } from '@server/lib/browser/fieldValues';
 import { Field } from '../ui/Field';
 
 interface NumberFieldProps {
@@ -23,9 +23,10 @@ export function NumberField(props: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const [typedText, setTypedText] = useState('');
-  // Text such as "48," stays as typed until something else, such as the map, sets the value.
-  const isTypedTextCurrent = Object.is(parseNumberText(typedText, unit), field.value);
   const isInteger = schema.format === 'safeint';
+  const parseText = isInteger ? parseIntegerText : parseNumberText;
+  // Text such as "48," stays as typed until something else, such as the map, sets the value.
+  const isTypedTextCurrent = Object.is(parseText(typedText, unit), field.value);
   const errorMessage = t(isInteger ? 'common.validation.integer' : 'common.validation.number', {
     minimum: schema.minValue,
     maximum: schema.maxValue,
@@ -48,7 +49,7 @@ export function NumberField(props: NumberFieldProps): ReactNode {
             onFocus={selectsOnFocus ? (event) => event.target.select() : undefined}
             onChange={({ target }) => {
               setTypedText(target.value);
-              field.onChange(parseNumberText(target.value, unit));
+              field.onChange(parseText(target.value, unit));
             }}
           />
           <span className="pointer-events-none absolute right-3 text-secondary">{unit}</span>

@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { formatDateTimeInput, parseDateTimeInput, parseNumberText } from './fieldValues';
+import {
+  formatDateTimeInput,
+  parseDateTimeInput,
+  parseIntegerText,
+  parseNumberText,
+} from './fieldValues';
 
 it.each([
   ['12', 12],
@@ -14,6 +19,16 @@ it.each([
   ['many', NaN],
 ])('parses the text %j of a minutes field as %s', (text, expected) => {
   expect(parseNumberText(text, 'min')).toBe(expected);
+});
+
+it.each([
+  ['1.000', 1000],
+  ['2,000 m', 2000],
+  ['1 500', 1500],
+  ['150', 150],
+  ['1,5', 1.5],
+])('parses the text %j of a radius field as %s', (text, expected) => {
+  expect(parseIntegerText(text, 'm')).toBe(expected);
 });
 
 it.each([

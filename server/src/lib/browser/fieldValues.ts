@@ -9,6 +9,11 @@ export function parseNumberText(text: string, unit = ''): number | null {
   return suffix === '' || suffix === unit ? Number(digits.replace(',', '.')) : NaN;
 }
 
+/** Like `parseNumberText`, but reads the separator in "1.000" or "1,000" as grouping thousands. */
+export function parseIntegerText(text: string, unit = ''): number | null {
+  return parseNumberText(text.trim().replace(/^([1-9]\d{0,2})[.,\s](\d{3})(?!\d)/, '$1$2'), unit);
+}
+
 /** Formats `instant` in Vienna time as the value of a `datetime-local` input. */
 export function formatDateTimeInput(instant: string): string {
   const { date, time } = getViennaDateTime(instant);
