@@ -98,6 +98,16 @@ test('a speed check that ends before it begins is refused at its field', async (
   await expect(deskPage.getByLabel('Valid until')).toHaveAccessibleDescription(/after the start/);
 });
 
+test('a speed check with a past year is refused, because no list would show it', async ({
+  deskPage,
+}) => {
+  await draftSpeedCheck(deskPage, '2020-07-02T07:00', '2020-07-02T09:00');
+
+  await pressButton(deskPage, 'Save');
+
+  await expect(deskPage.getByLabel('Valid until')).toHaveAccessibleDescription(/long past/);
+});
+
 test('a news item is published with its segment', async ({ deskPage }) => {
   await draftNotice(deskPage);
 

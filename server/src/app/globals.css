@@ -44,6 +44,10 @@
     @apply outline-2 outline-offset-1 outline-accent;
   }
 
+  ::selection {
+    @apply bg-accent text-background;
+  }
+
   button:enabled {
     @apply cursor-pointer;
   }
@@ -72,7 +76,7 @@
   }
 
   .leaflet-control-scale-line {
-    @apply border-control bg-transparent text-secondary text-shadow-none;
+    @apply border-control bg-map-land/85 text-secondary text-shadow-none;
   }
 
   .leaflet-tooltip {

@@ -3,6 +3,9 @@ import { hazardSpotSchema } from '../hazard';
 import { trafficNoticeSchema } from '../notice';
 import { speedCheckSchema } from '../speedCheck';
 
+// An editor can extend or reuse a record for this long after its validity has ended.
+export const EXPIRED_RECORD_LISTING_DAYS = 7;
+
 export interface ValidityPeriod {
   validFrom: string;
   validTo: string;

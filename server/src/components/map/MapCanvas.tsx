@@ -1,4 +1,4 @@
-import { calculateBounds, decodePath, type Bounds } from '@staulotse/core/geometry';
+import { calculateBounds, decodePath } from '@staulotse/core/geometry';
 import { CITY_BOUNDS } from '@staulotse/core/region';
 import { canvas, latLngBounds, type LatLngBounds } from 'leaflet';
 import { use, useEffect, useState, type ReactNode } from 'react';
@@ -9,7 +9,10 @@ import { TileSourceContext } from './tileSourceContext';
 const FOCUS_MARGIN_M = 700;
 const CLICK_TOLERANCE_PX = 2;
 
-function convertBounds({ south, west, north, east }: Bounds): LatLngBounds {
+function calculateViewBounds(focusGeometry: string | undefined): LatLngBounds {
+  const { south, west, north, east } = focusGeometry
+    ? calculateBounds(decodePath(focusGeometry), FOCUS_MARGIN_M)
+    : CITY_BOUNDS;
   return latLngBounds([south, west], [north, east]);
 }
 
@@ -31,8 +34,7 @@ function MapViewport({ focusGeometry }: Pick<MapCanvasProps, 'focusGeometry'>): 
 
   useEffect(() => {
     if (!focusGeometry) return;
-    const bounds = calculateBounds(decodePath(focusGeometry), FOCUS_MARGIN_M);
-    map.invalidateSize().fitBounds(convertBounds(bounds), { animate: false });
+    map.invalidateSize().fitBounds(calculateViewBounds(focusGeometry), { animate: false });
   }, [map, focusGeometry]);
 
   return null;
@@ -51,10 +53,11 @@ function MapAttribution({ text }: { text: string }): ReactNode {
 export function MapCanvas({ focusGeometry, children }: MapCanvasProps): ReactNode {
   const { t } = useTranslation();
   const { urlTemplate, attribution } = use(TileSourceContext);
+  const [initialBounds] = useState(() => calculateViewBounds(focusGeometry));
   const [renderer] = useState(() => canvas({ tolerance: CLICK_TOLERANCE_PX }));
   return (
     <MapContainer
-      bounds={convertBounds(CITY_BOUNDS)}
+      bounds={initialBounds}
       renderer={renderer}
       minZoom={8}
       maxZoom={18}

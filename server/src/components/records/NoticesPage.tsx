@@ -12,7 +12,7 @@ import { useNotices, useSegments } from '@server/lib/browser/queries';
 import { useServerTime } from '@server/lib/browser/serverClock';
 import { useRecordForm } from '@server/lib/browser/useRecordForm';
 import { TextField } from '../form/TextField';
-import { createPeriodFromNow, ValidityFields } from '../form/ValidityFields';
+import { createPeriodFromNow, requireListablePeriod, ValidityFields } from '../form/ValidityFields';
 import { Page } from '../shell/Page';
 import { SegmentPicker } from '../traffic/SegmentPicker';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,6 +23,8 @@ import { RecordList } from './RecordList';
 import { getValidityState, sortByValidityState, ValiditySummary } from './ValiditySummary';
 
 const NoticeMap = dynamic(() => import('./NoticeMap'), { ssr: false });
+
+const formSchema = requireListablePeriod(trafficNoticeInputSchema);
 
 const DEFAULT_DURATION_HOURS = 24;
 
@@ -35,7 +37,7 @@ function NoticeWorkspace({
 }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'records.notices' });
   const now = useServerTime();
-  const formState = useRecordForm('/notices', trafficNoticeInputSchema);
+  const formState = useRecordForm('/notices', formSchema);
   const { headline, text } = trafficNoticeInputSchema.shape;
   const isFormOpen = formState.initialRecord !== null;
   const selectedIds = formState.values.segmentIds ?? [];
@@ -45,6 +47,7 @@ function NoticeWorkspace({
     <NoticeMap
       segments={segments}
       highlightedIds={selectedIds}
+      focusedIds={formState.initialRecord?.segmentIds}
       onSelect={({ id }) => formState.setValues({ segmentIds: toggleItem(selectedIds, id) })}
     />
   ) : (

@@ -12,7 +12,7 @@ import { useServerTime } from '@server/lib/browser/serverClock';
 import { useRecordForm } from '@server/lib/browser/useRecordForm';
 import { PositionFields } from '../form/PositionFields';
 import { TextField } from '../form/TextField';
-import { createPeriodFromNow, ValidityFields } from '../form/ValidityFields';
+import { createPeriodFromNow, requireListablePeriod, ValidityFields } from '../form/ValidityFields';
 import { Page } from '../shell/Page';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryBoundary } from '../ui/QueryBoundary';
@@ -22,6 +22,8 @@ import { RecordList } from './RecordList';
 import { getValidityState, sortByValidityState, ValiditySummary } from './ValiditySummary';
 
 const PointMap = dynamic(() => import('./PointMap'), { ssr: false });
+
+const formSchema = requireListablePeriod(speedCheckInputSchema);
 
 const DEFAULT_DURATION_HOURS = 2;
 
@@ -34,7 +36,7 @@ function SpeedCheckWorkspace({
 }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'records.speedChecks' });
   const now = useServerTime();
-  const formState = useRecordForm('/speedchecks', speedCheckInputSchema);
+  const formState = useRecordForm('/speedchecks', formSchema);
   const points = speedChecks
     .filter((record) => getValidityState(record, now) !== 'expired')
     .map((record) => ({

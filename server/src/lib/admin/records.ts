@@ -1,4 +1,5 @@
 import {
+  EXPIRED_RECORD_LISTING_DAYS,
   hazardSpotInputSchema,
   speedCheckInputSchema,
   trafficNoticeInputSchema,
@@ -12,9 +13,6 @@ import { requireSegments } from '../db/segments';
 import { listUnexpiredSpeedChecks, speedCheckTable } from '../db/speedChecks';
 import { listUnexpiredNotices, trafficNoticeTable } from '../db/trafficNotices';
 import { createRecordHandlers } from './recordHandlers';
-
-// An editor can extend or reuse a record for this long after its validity has ended.
-const EXPIRED_RECORD_LISTING_DAYS = 7;
 
 export const hazardSpotHandlers = createRecordHandlers<HazardSpotInput>({
   name: 'hazard',

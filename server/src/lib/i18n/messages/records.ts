@@ -15,6 +15,7 @@ export const en = {
   validTo: 'Valid until',
   validFromError: 'Enter a date and a time.',
   validToError: 'Enter a date and a time after the start.',
+  tooOldError: 'This date is long past. Check the month and the year.',
   validity: { current: 'Live', scheduled: 'Scheduled', expired: 'Ended' },
   hazards: {
     title: 'Hazards',
@@ -78,6 +79,7 @@ export const de: typeof en = {
   validTo: 'Gültig bis',
   validFromError: 'Geben Sie Datum und Uhrzeit ein.',
   validToError: 'Geben Sie Datum und Uhrzeit nach dem Beginn ein.',
+  tooOldError: 'Dieses Datum ist längst vorbei. Prüfen Sie Monat und Jahr.',
   validity: { current: 'Aktiv', scheduled: 'Geplant', expired: 'Beendet' },
   hazards: {
     title: 'Gefahrenstellen',
