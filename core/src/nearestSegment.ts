@@ -15,6 +15,10 @@ const MAX_HEADING_DEVIATION_DEG = 70;
 
 export type SegmentLocator = (coordinate: Coordinate, headingDeg: number | null) => Segment | null;
 
+export function isHeadingAligned(headingDeg: number, bearingDeg: number): boolean {
+  return calculateAngleDeg(headingDeg, bearingDeg) <= MAX_HEADING_DEVIATION_DEG;
+}
+
 /** Returns a function that finds the nearest active segment within 500 m of a coordinate. */
 export function createSegmentLocator(segments: readonly Segment[]): SegmentLocator {
   const candidates = segments
@@ -34,7 +38,7 @@ export function createSegmentLocator(segments: readonly Segment[]): SegmentLocat
         segment.oppositeSegmentId !== null &&
         headingDeg !== null &&
         bearingDeg !== null &&
-        calculateAngleDeg(headingDeg, bearingDeg) > MAX_HEADING_DEVIATION_DEG;
+        !isHeadingAligned(headingDeg, bearingDeg);
       const costM = distanceM + (isWrongDirection ? WRONG_DIRECTION_PENALTY_M : 0);
       if (distanceM <= MAX_MATCH_DISTANCE_M && costM < lowestCostM) {
         nearestSegment = segment;

@@ -2,14 +2,22 @@ import {
   buildInstant,
   buildMotorwaySegments,
   buildSegment,
+  buildStatus,
   HAFENSTRASSE,
   TREFFLING,
   VOEST,
 } from '@staulotse/dev/testing/builders';
 import { expect, it } from 'vitest';
+import { indexById } from './collections';
+import { indexFreshStatuses } from './delay';
 import { interpolatePath, moveCoordinate } from './geometry';
 import { createSegmentLocator } from './nearestSegment';
-import { countCategories, groupReports, isReportLate } from './reportGroups';
+import {
+  countCategories,
+  groupReports,
+  isReportLate,
+  preferDelayedDirection,
+} from './reportGroups';
 
 const JAM = interpolatePath([HAFENSTRASSE, VOEST], 1500);
 const SOUTHBOUND = { ...JAM, headingDeg: 165 };
@@ -66,6 +74,29 @@ it('keeps reports without a heading together when GPS error spreads them over bo
     { segmentId: 'west', count: 2, isDirectionUnknown: true },
   ]);
 });
+
+it('treats a heading across the road as an unknown direction', () => {
+  expect(summarizeGroups([{ ...JAM, headingDeg: 75 }])).toMatchObject([
+    { isDirectionUnknown: true },
+  ]);
+});
+
+it.each([
+  [true, 'north-3'],
+  [false, 'south-3'],
+])(
+  'with a northbound delay, assigns a group with isDirectionUnknown %s to %s',
+  (isDirectionUnknown, expectedId) => {
+    const segmentsById = indexById(buildMotorwaySegments());
+    const group = { segment: segmentsById.get('south-3'), isDirectionUnknown };
+    const statuses = indexFreshStatuses(
+      [buildStatus({ segmentId: 'north-3', delayMin: 9 })],
+      new Date(),
+    );
+
+    expect(preferDelayedDirection(group, segmentsById, statuses).segment.id).toBe(expectedId);
+  },
+);
 
 it('has no unknown direction on a segment without an opposite', () => {
   expect(summarizeGroups([TREFFLING], [buildSegment()])).toMatchObject([

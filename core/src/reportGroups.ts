@@ -1,6 +1,8 @@
 import { groupItems } from './collections';
+import type { FreshStatusIndex } from './delay';
 import { HOUR_MS, MINUTE_MS } from './duration';
-import type { SegmentLocator } from './nearestSegment';
+import { decodePath, projectOntoPath } from './geometry';
+import { isHeadingAligned, type SegmentLocator } from './nearestSegment';
 import type { Coordinate } from './schemas/common';
 import { reportCategorySchema, type JamReport, type ReportCategory } from './schemas/report';
 import type { Segment } from './schemas/segment';
@@ -46,15 +48,17 @@ export function countCategories(
 }
 
 function matchReport(report: JamReport, locateSegment: SegmentLocator): ReportMatch {
+  const { headingDeg } = report;
   const coordinate = getReportCoordinate(report);
-  const segment = coordinate && locateSegment(coordinate, report.headingDeg);
-  // A hotspot has no bearing to compare a heading with.
-  const hasUsableHeading = report.headingDeg !== null && segment?.kind === 'section';
-  return {
-    report,
-    segment,
-    isDirectionUnknown: Boolean(segment?.oppositeSegmentId) && !hasUsableHeading,
-  };
+  const segment = coordinate && locateSegment(coordinate, headingDeg);
+  if (!coordinate || !segment?.oppositeSegmentId) {
+    return { report, segment, isDirectionUnknown: false };
+  }
+  // A hotspot has no bearing, and the heading of a car on a side road fits neither direction.
+  const { bearingDeg } = projectOntoPath(coordinate, decodePath(segment.geometry));
+  const isDirectionUnknown =
+    headingDeg === null || bearingDeg === null || !isHeadingAligned(headingDeg, bearingDeg);
+  return { report, segment, isDirectionUnknown };
 }
 
 function getPairKey({ segment }: ReportMatch): string {
@@ -107,4 +111,22 @@ export function groupReports(
     isDirectionUnknown: groupMatches.every((match) => match.isDirectionUnknown),
     reports: groupMatches.map(({ report }) => report),
   }));
+}
+
+/**
+ * Moves a group of unknown direction to the direction with the longer published delay. The reports
+ * that stay open after a publication would otherwise look like a new jam in the other direction.
+ */
+export function preferDelayedDirection(
+  group: ReportGroup,
+  segmentsById: ReadonlyMap<string, Segment>,
+  freshStatuses: FreshStatusIndex,
+): ReportGroup {
+  const { segment, isDirectionUnknown } = group;
+  if (!isDirectionUnknown || !segment?.oppositeSegmentId) return group;
+  const opposite = segmentsById.get(segment.oppositeSegmentId);
+  const getDelayMin = ({ id }: Segment): number => freshStatuses.get(id)?.delayMin ?? 0;
+  return opposite && getDelayMin(opposite) > getDelayMin(segment)
+    ? { ...group, segment: opposite }
+    : group;
 }

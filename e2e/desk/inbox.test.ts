@@ -1,5 +1,7 @@
+import { createDemoSegments } from '../../dev/seed/demoSegments';
 import { buildInstant } from '../../dev/testing/builders';
 import { storeReports } from '../../dev/testing/reportRows';
+import { storeStatus } from '../../dev/testing/trafficRows';
 import { listNewestReports } from '../../server/src/lib/db/reportInbox';
 import { listStatuses } from '../../server/src/lib/db/segmentStatuses';
 import { confirmDialog, expect, locateOnSegment, SECTION, test } from '../support/desk';
@@ -111,6 +113,52 @@ test('a delay can be published for the opposite direction', async ({ deskPage })
   await expect
     .poll(listStatuses)
     .toMatchObject([{ segmentId: SECTION.oppositeSegmentId, delayMin: 6 }]);
+});
+
+test('the minutes can be typed right after switching the direction', async ({ deskPage }) => {
+  await openOnlyGroup(deskPage, [JAM]);
+
+  await pressButton(deskPage, 'Switch to the opposite direction');
+
+  await expect(deskPage.getByLabel('Delay in minutes')).toBeFocused();
+});
+
+test("switching the direction drops the first direction's published delay", async ({
+  deskPage,
+}) => {
+  await storeStatus({ segmentId: SECTION.id, delayMin: 25, delayType: 'accident' });
+  await openOnlyGroup(deskPage, [JAM]);
+
+  await pressButton(deskPage, 'Switch to the opposite direction');
+
+  await expect(deskPage.getByLabel('Delay in minutes')).toBeEmpty();
+  await expect(deskPage.getByRole('radio', { name: 'No cause' })).toBeChecked();
+});
+
+test('a report without a heading that stays open follows the published direction', async ({
+  deskPage,
+}) => {
+  await openOnlyGroup(deskPage, [{ ...JAM, headingDeg: null, receivedAt: buildInstant(0) }]);
+  await pressButton(deskPage, 'Switch to the opposite direction');
+  await deskPage.getByLabel('Delay in minutes').focus();
+
+  await typeAndPublish(deskPage, 8);
+
+  await expect(getGroups(deskPage)).toContainText('In the app: 8 min');
+});
+
+test('the map shows the reports of the whole network again after a publication', async ({
+  deskPage,
+}) => {
+  const distantSection = createDemoSegments().find(({ road }) => road === 'A1');
+  await openOnlyGroup(deskPage, [JAM]);
+  await storeReports([locateOnSegment(distantSection, 0.2)]);
+
+  await typeAndPublish(deskPage, 8);
+
+  await expect(
+    deskPage.getByRole('region', { name: 'Map' }).getByTitle(distantSection.name),
+  ).toBeInViewport();
 });
 
 test('a late report without a location is labelled as both', async ({ deskPage }) => {

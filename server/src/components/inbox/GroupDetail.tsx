@@ -100,7 +100,9 @@ export function GroupDetail(props: GroupDetailProps): ReactNode {
       </header>
       {isEditable && (
         <div className="flex flex-col gap-3 border-b p-4">
-          {group.isDirectionUnknown && <Banner tone="accent">{t('inbox.directionUnknown')}</Banner>}
+          {group.isDirectionUnknown && (
+            <Banner tone="accent">{t('inbox.directionUnknownHint')}</Banner>
+          )}
           {!group.segment && (
             <SegmentPicker
               label={t('inbox.targetSegment')}

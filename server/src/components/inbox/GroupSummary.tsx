@@ -5,7 +5,7 @@ import {
   isReportLate,
   type ReportGroup,
 } from '@staulotse/core/reportGroups';
-import { ClockAlert, MapPin, MapPinOff, Mic } from 'lucide-react';
+import { ArrowLeftRight, ClockAlert, MapPin, MapPinOff, Mic } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '@server/lib/i18n/formatting';
@@ -49,11 +49,20 @@ export function GroupSummary({ group, statusIndex, now }: GroupSummaryProps): Re
   return (
     <span className="flex min-w-0 grow flex-col gap-2">
       <GroupLabel group={group} />
-      <span className="flex items-baseline justify-between gap-2">
+      <span className="flex flex-wrap items-center gap-x-2 gap-y-1">
         <strong className="font-semibold text-accent">
           {t('inbox.reportCount', { count: reports.length })}
         </strong>
-        <span className="text-xs text-secondary">{formatAge(reports[0].receivedAt, now, t)}</span>
+        {status && !isStatusStale(status, now) && (
+          <span className="flex max-lg:order-last max-lg:w-full">
+            <Badge tone={getDelayTone(status.delayMin)}>
+              {t('inbox.liveDelay', { minutes: status.delayMin })}
+            </Badge>
+          </span>
+        )}
+        <span className="ml-auto text-xs text-secondary">
+          {formatAge(reports[0].receivedAt, now, t)}
+        </span>
       </span>
       <span className="flex flex-wrap gap-1 empty:hidden">
         {countCategories(reports).map(({ category, count }) => (
@@ -69,10 +78,8 @@ export function GroupSummary({ group, statusIndex, now }: GroupSummaryProps): Re
             {t('inbox.late')} {lateCount}
           </Badge>
         )}
-        {status && !isStatusStale(status, now) && (
-          <Badge tone={getDelayTone(status.delayMin)}>
-            {t('inbox.liveDelay', { minutes: status.delayMin })}
-          </Badge>
+        {group.isDirectionUnknown && (
+          <Badge icon={ArrowLeftRight}>{t('inbox.directionUnknown')}</Badge>
         )}
       </span>
     </span>

@@ -1,5 +1,7 @@
+import { indexById } from '@staulotse/core/collections';
+import { indexFreshStatuses } from '@staulotse/core/delay';
 import { createSegmentLocator } from '@staulotse/core/nearestSegment';
-import { groupReports } from '@staulotse/core/reportGroups';
+import { groupReports, preferDelayedDirection } from '@staulotse/core/reportGroups';
 import type { StoredReportState } from '@staulotse/core/schemas/admin/report';
 import type { AttributedStatus } from '@staulotse/core/schemas/admin/status';
 import type { JamReport } from '@staulotse/core/schemas/report';
@@ -29,7 +31,15 @@ export function Inbox({ state, reports, segments, statuses }: InboxProps): React
   const { t } = useTranslation();
   const now = useServerTime();
   const locateSegment = useMemo(() => createSegmentLocator(segments), [segments]);
-  const groups = useMemo(() => groupReports(reports, locateSegment), [reports, locateSegment]);
+  const segmentsById = useMemo(() => indexById(segments), [segments]);
+  const locatedGroups = useMemo(
+    () => groupReports(reports, locateSegment),
+    [reports, locateSegment],
+  );
+  const freshStatuses = indexFreshStatuses(statuses, now);
+  const groups = locatedGroups.map((group) =>
+    preferDelayedDirection(group, segmentsById, freshStatuses),
+  );
   const statusIndex = useMemo(() => indexStatuses(statuses), [statuses]);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedGroup = groups.find(({ key }) => key === selectedKey);
@@ -84,8 +94,7 @@ export function Inbox({ state, reports, segments, statuses }: InboxProps): React
             groups={groups}
             selectedGroup={selectedGroup}
             segments={segments}
-            statuses={statuses}
-            now={now}
+            freshStatuses={freshStatuses}
             onSelect={setSelectedKey}
           />
         </Card>

@@ -1,16 +1,16 @@
-import { indexFreshStatuses } from '@staulotse/core/delay';
+import type { FreshStatusIndex } from '@staulotse/core/delay';
 import { encodePath } from '@staulotse/core/geometry';
 import { getReportCoordinate, type ReportGroup } from '@staulotse/core/reportGroups';
 import type { Coordinate } from '@staulotse/core/schemas/common';
 import type { Segment } from '@staulotse/core/schemas/segment';
-import type { SegmentStatus } from '@staulotse/core/schemas/status';
 import { formatSegmentTitle } from '@staulotse/core/segmentName';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircleMarker } from 'react-leaflet';
 import { MapCanvas } from '../map/MapCanvas';
 import { resolveMapColor, type MapColor } from '../map/mapColors';
 import { MapMarker, Pin } from '../map/MapMarker';
+import { mergeGeometries } from '../map/mergeGeometries';
 import { SegmentLayer } from '../map/SegmentLayer';
 import { getDelayTone } from '../ui/tones';
 
@@ -71,18 +71,20 @@ interface InboxMapProps {
   groups: ReportGroup[];
   selectedGroup: ReportGroup | undefined;
   segments: Segment[];
-  statuses: SegmentStatus[];
-  now: Date;
+  freshStatuses: FreshStatusIndex;
   onSelect: (groupKey: string) => void;
 }
 
 export default function InboxMap(props: InboxMapProps): ReactNode {
-  const { groups, selectedGroup, segments, statuses, now, onSelect } = props;
-  const freshStatuses = indexFreshStatuses(statuses, now);
+  const { groups, selectedGroup, segments, freshStatuses, onSelect } = props;
   const pinnedGroups = groups.filter(
     (group, index) => index < MAX_PIN_COUNT || group === selectedGroup,
   );
-  const focusGeometry =
+  const networkGeometry = useMemo(
+    () => mergeGeometries(segments.filter(({ active }) => active)),
+    [segments],
+  );
+  const groupGeometry =
     selectedGroup &&
     (selectedGroup.segment?.geometry ?? encodePath(listCoordinates(selectedGroup)));
 
@@ -93,7 +95,7 @@ export default function InboxMap(props: InboxMapProps): ReactNode {
   }
 
   return (
-    <MapCanvas focusGeometry={focusGeometry}>
+    <MapCanvas focusGeometry={groupGeometry ?? networkGeometry}>
       <SegmentLayer segments={segments} getColor={getSegmentColor} />
       {groups.flatMap((group) =>
         group.reports.map((report) => {

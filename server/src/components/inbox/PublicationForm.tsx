@@ -59,7 +59,7 @@ export function PublicationForm({
       statusIndex={statusIndex}
       // An editor's type takes precedence: drivers at the end of a jam do not see its cause.
       defaultValues={{
-        delayMin: liveDelay?.delayMin,
+        delayMin: liveDelay?.delayMin ?? null,
         delayType: liveDelay?.delayType ?? reportedType ?? null,
       }}
       onPublish={publish}

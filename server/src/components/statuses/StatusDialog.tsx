@@ -46,7 +46,7 @@ export function StatusDialog({ edit, statusIndex, onClose }: StatusDialogProps):
         segmentId={segment.id}
         statusIndex={statusIndex}
         defaultValues={{
-          delayMin: edit.typedDigit ?? recentStatus?.delayMin,
+          delayMin: edit.typedDigit ?? recentStatus?.delayMin ?? null,
           delayType: recentStatus?.delayType ?? null,
         }}
         isTyping={edit.typedDigit !== undefined}

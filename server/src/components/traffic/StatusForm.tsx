@@ -10,10 +10,9 @@ import {
   type SegmentStatus,
 } from '@staulotse/core/schemas/status';
 import { Send } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { FormProvider, useController, useForm, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod';
 import { RequestError } from '@server/lib/browser/requestApi';
 import { formatDelay, formatRequestError } from '@server/lib/i18n/formatting';
 import { NumberField } from '../form/NumberField';
@@ -45,7 +44,7 @@ function DelayTypeField(): ReactNode {
 interface StatusFormProps {
   segmentId: string;
   statusIndex: StatusIndex;
-  defaultValues: { delayMin?: number; delayType: DelayInput['delayType'] };
+  defaultValues: { delayMin: number | null; delayType: DelayInput['delayType'] };
   /** True if `defaultValues.delayMin` is a digit that the editor has just typed. */
   isTyping?: boolean;
   /** The parent must unmount the form once this resolves. */
@@ -56,8 +55,8 @@ interface StatusFormProps {
 export function StatusForm(props: StatusFormProps): ReactNode {
   const { segmentId, statusIndex, defaultValues, isTyping, onPublish } = props;
   const { t } = useTranslation();
-  const form = useForm<z.input<typeof delayInputSchema>, unknown, DelayInput>({
-    resolver: zodResolver(delayInputSchema),
+  const form = useForm({
+    resolver: zodResolver<FieldValues, unknown, DelayInput>(delayInputSchema),
     defaultValues,
   });
   const { errors, isSubmitting } = form.formState;
@@ -68,6 +67,13 @@ export function StatusForm(props: StatusFormProps): ReactNode {
     !isSubmitting &&
     currentStatus !== undefined &&
     currentStatus.updatedAt !== initialStatus?.updatedAt;
+
+  // One direction's published delay must not become the default of the other direction.
+  const applySegmentDefaults = useEffectEvent(() => {
+    form.reset(defaultValues, { keepDirtyValues: true, keepFieldsRef: true });
+    form.setFocus('delayMin');
+  });
+  useEffect(() => applySegmentDefaults(), [segmentId]);
 
   async function publish(
     delay: DelayInput,

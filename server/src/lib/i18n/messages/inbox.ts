@@ -21,7 +21,8 @@ export const en = {
   liveDelay: 'In the app: {{minutes}} min',
   arrivedLate: 'Late, arrived {{time}}',
   windowOpen: 'Details may follow',
-  directionUnknown: 'No report shows the direction of travel. Check it before you publish.',
+  directionUnknown: 'Direction unclear',
+  directionUnknownHint: 'No report shows the direction of travel. Check it before you publish.',
   switchDirection: 'Switch to the opposite direction',
   targetSegment: 'Publish a delay for',
   playVoice: 'Play voice message',
@@ -75,7 +76,8 @@ export const de: typeof en = {
   liveDelay: 'In der App: {{minutes}} min',
   arrivedLate: 'Verspätet, Eingang {{time}}',
   windowOpen: 'Details können folgen',
-  directionUnknown:
+  directionUnknown: 'Richtung unklar',
+  directionUnknownHint:
     'Keine Meldung zeigt die Fahrtrichtung. Prüfen Sie sie vor dem Veröffentlichen.',
   switchDirection: 'Zur Gegenrichtung wechseln',
   targetSegment: 'Verzögerung veröffentlichen für',
