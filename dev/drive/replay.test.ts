@@ -75,6 +75,12 @@ describe('parseTrace', () => {
     expect(parseTrace(Buffer.from(trace))).toEqual(parseTrace(Buffer.from(TRACE)));
   });
 
+  it('reads a UTC offset without a colon', () => {
+    const [fix] = parseTrace(Buffer.from(TRACE.replace('06:00:00Z', '07:00:00+0100')));
+
+    expect(fix.timestampMs).toBe(Date.parse('2027-03-01T06:00:00Z'));
+  });
+
   it('reads an empty or negative value as unknown', () => {
     const [fix] = parseTrace(Buffer.from(TRACE.replace('90,4.5,0', ',4.5,-1')));
 

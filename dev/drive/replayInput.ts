@@ -22,7 +22,7 @@ const optionalNumberCellSchema = z.preprocess((text) => text || null, numberCell
 const traceRowSchema = z.object({
   time: z
     .string()
-    .transform((text) => text.replace(' ', 'T'))
+    .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
     .pipe(instantSchema),
   lat: numberCellSchema.pipe(coordinateSchema.shape.lat),
   lng: numberCellSchema.pipe(coordinateSchema.shape.lng),
