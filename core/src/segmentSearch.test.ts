@@ -13,6 +13,28 @@ it.each(['voestbruecke', 'VOESTBRÜCKE', ' vöstbrucke ', 'bru\u0308cke a 7', 'A
   },
 );
 
+it.each([
+  ['Salzburger Straße', 'Salzburgerstraße'],
+  ['Mona-Lisa-Tunnel', 'monalisa'],
+  ['Asten-St. Florian', 'Sankt Florian'],
+])('finds "%s" by "%s"', (name, query) => {
+  const segment = buildSegment({ name });
+
+  expect(searchSegments([...segments, segment], query)).toEqual([segment]);
+});
+
+it('does not join the end of a word with the next word', () => {
+  expect(searchSegments([buildSegment({ name: 'Knoten Salzburg' })], 'ens')).toEqual([]);
+});
+
+it.each(['A7 Richtung Freistadt', 'A7 towards Freistadt'])('finds a direction by "%s"', (query) => {
+  expect(searchSegments(segments, query).map(({ id }) => id)).toEqual([
+    'north-1',
+    'north-2',
+    'north-3',
+  ]);
+});
+
 it('suggests the continuation of the last section and not its opposite', () => {
   expect(suggestNextSegments(segments, [segments[0]], null)).toMatchObject([{ id: 'south-2' }]);
 });

@@ -7,13 +7,16 @@ import { filterBySearchQuery } from './textSearch';
 // Sections of different roads end on different ramps of their junction.
 const JUNCTION_DISTANCE_M = 700;
 const START_SUGGESTION_COUNT = 4;
+/** The word that lists show before a segment's `direction`, in each language. */
+const DIRECTION_PREFIX_PATTERN = /\b(richtung|towards)\b/gi;
 
 /** A segment that matches only through its direction comes after the others. */
 export function searchSegments(segments: readonly Segment[], query: string): Segment[] {
-  const nameMatches = filterBySearchQuery(segments, query, ({ road, name }) =>
+  const searchTerms = query.replace(DIRECTION_PREFIX_PATTERN, '');
+  const nameMatches = filterBySearchQuery(segments, searchTerms, ({ road, name }) =>
     [road, name].join(' '),
   );
-  const allMatches = filterBySearchQuery(segments, query, ({ road, name, direction }) =>
+  const allMatches = filterBySearchQuery(segments, searchTerms, ({ road, name, direction }) =>
     [road, name, direction].join(' '),
   );
   return [...new Set([...nameMatches, ...allMatches])];

@@ -7,7 +7,16 @@ function normalizeSearchText(text: string): string {
     .replace(/ß/g, 'ss')
     .replace(/([aou])e/g, '$1')
     .replace(/[\s.,;:/()\-–—]+/g, ' ')
+    .replace(/\bsankt\b/g, 'st')
     .replace(/\b([abls]) ?0*(\d)/g, '$1$2');
+}
+
+/** `queryWord` may join consecutive words: "Salzburgerstraße" matches "Salzburger Straße". */
+function containsWord(textWords: readonly string[], queryWord: string): boolean {
+  return textWords.some(
+    (word, index) =>
+      word.includes(queryWord) || textWords.slice(index).join('').startsWith(queryWord),
+  );
 }
 
 /** Returns the items whose text contains every word of `query`. "A 7" and "A07" match "A7". */
@@ -16,10 +25,10 @@ export function filterBySearchQuery<Item>(
   query: string,
   getText: (item: Item) => string,
 ): Item[] {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean);
-  if (words.length === 0) return [...items];
+  const queryWords = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (queryWords.length === 0) return [...items];
   return items.filter((item) => {
-    const text = normalizeSearchText(getText(item));
-    return words.every((word) => text.includes(word));
+    const textWords = normalizeSearchText(getText(item)).split(' ');
+    return queryWords.every((queryWord) => containsWord(textWords, queryWord));
   });
 }
