@@ -30,7 +30,7 @@ const getHotspotPredicate = memoizeByIdentity((section: Segment) =>
   }),
 );
 
-function isOnSelectedSection(hotspot: Segment, segments: readonly Segment[]): boolean {
+export function isOnSelectedSection(hotspot: Segment, segments: readonly Segment[]): boolean {
   return segments.some((segment) => {
     const containsHotspot = getHotspotPredicate(segment);
     return segment.kind === 'section' && containsHotspot(hotspot);

@@ -1,5 +1,12 @@
-import { buildMotorwaySegments, buildSegment, VOEST } from '@staulotse/dev/testing/builders';
+import {
+  buildMotorwaySegments,
+  buildSegment,
+  DORNACH,
+  TREFFLING,
+  VOEST,
+} from '@staulotse/dev/testing/builders';
 import { expect, it } from 'vitest';
+import { interpolatePath } from './geometry';
 import { searchSegments, suggestNextSegments } from './segmentSearch';
 
 const segments = buildMotorwaySegments();
@@ -37,6 +44,12 @@ it.each(['A7 Richtung Freistadt', 'A7 towards Freistadt'])('finds a direction by
 
 it('suggests the continuation of the last section and not its opposite', () => {
   expect(suggestNextSegments(segments, [segments[0]], null)).toMatchObject([{ id: 'south-2' }]);
+});
+
+it('suggests a hotspot in the middle of the last section', () => {
+  const hotspot = buildSegment({ path: [interpolatePath([TREFFLING, DORNACH], 1000)] });
+
+  expect(suggestNextSegments([...segments, hotspot], [segments[0]], null)).toContain(hotspot);
 });
 
 it('suggests the segments nearest to the start while none is selected', () => {

@@ -1,5 +1,5 @@
 import { calculateDistanceM, decodePath, projectOntoPath } from './geometry';
-import { inferRouteEndpoints } from './routePath';
+import { inferRouteEndpoints, isOnSelectedSection } from './routePath';
 import type { Coordinate } from './schemas/common';
 import type { Segment } from './schemas/segment';
 import { filterBySearchQuery } from './textSearch';
@@ -31,18 +31,17 @@ function calculateEntryDistanceM(segment: Segment, from: Coordinate): number {
 function rankByDistance(
   segments: readonly Segment[],
   getDistanceM: (segment: Segment) => number,
-  maxDistanceM = Infinity,
 ): Segment[] {
   return segments
     .map((segment) => ({ segment, distanceM: getDistanceM(segment) }))
-    .filter(({ distanceM }) => distanceM <= maxDistanceM)
     .sort((left, right) => left.distanceM - right.distanceM)
     .map(({ segment }) => segment);
 }
 
 /**
- * Returns the unselected segments that continue from the last of `selectedSegments`, nearest
- * first. With nothing selected, it returns the segments nearest to `start`.
+ * Returns the unselected segments that continue from the last of `selectedSegments` and the
+ * hotspots on the last section, nearest first. With nothing selected, it returns the segments
+ * nearest to `start`.
  */
 export function suggestNextSegments(
   segments: readonly Segment[],
@@ -60,9 +59,13 @@ export function suggestNextSegments(
     selectedSegments.flatMap(({ id, oppositeSegmentId }) => [id, oppositeSegmentId]),
   );
   const exitPoint = inferRouteEndpoints(selectedSegments, start).end;
-  return rankByDistance(
-    segments.filter(({ id }) => !excludedIds.has(id)),
-    (segment) => calculateEntryDistanceM(segment, exitPoint),
-    JUNCTION_DISTANCE_M,
-  );
+  const lastSections = selectedSegments.filter(({ kind }) => kind === 'section').slice(-1);
+  const candidates = segments
+    .filter(({ id }) => !excludedIds.has(id))
+    .filter(
+      (segment) =>
+        calculateEntryDistanceM(segment, exitPoint) <= JUNCTION_DISTANCE_M ||
+        (segment.kind === 'hotspot' && isOnSelectedSection(segment, lastSections)),
+    );
+  return rankByDistance(candidates, (segment) => calculateEntryDistanceM(segment, exitPoint));
 }
