@@ -1,5 +1,6 @@
 import { findItemsByIds } from './collections';
 import { expandDepartureGroups, groupDepartureSlots, type DepartureGroup } from './departureGroups';
+import { calculateDistanceM } from './geometry';
 import { inferRouteEndpoints } from './routePath';
 import type { Coordinate } from './schemas/common';
 import { routeInputSchema, type LocalRoute } from './schemas/route';
@@ -20,11 +21,34 @@ export interface RouteDraftErrors {
   departures?: 'noWeekdays' | 'duplicateDeparture';
 }
 
-export function createRouteDraft(route: LocalRoute | null, defaultName: string): RouteDraft {
+/** Returns null for an endpoint that was inferred, so that it follows later edits of the segments. */
+function findPickedEndpoints(
+  { start, end, segmentIds }: LocalRoute,
+  segmentsById: ReadonlyMap<string, Segment>,
+): Pick<RouteDraft, 'start' | 'end'> {
+  const segments = findItemsByIds(segmentIds, segmentsById);
+  if (segments.length === 0) return { start, end };
+  const inferredStart = inferRouteEndpoints(segments, null).start;
+  const inferredEnd = inferRouteEndpoints(segments, start).end;
+  return {
+    start: calculateDistanceM(start, inferredStart) > 0 ? start : null,
+    end: calculateDistanceM(end, inferredEnd) > 0 ? end : null,
+  };
+}
+
+export function createRouteDraft(
+  route: LocalRoute | null,
+  segmentsById: ReadonlyMap<string, Segment>,
+  defaultName: string,
+): RouteDraft {
   if (!route)
     return { name: defaultName, start: null, end: null, segmentIds: [], departureGroups: [] };
   const { slots, ...fields } = route;
-  return { ...fields, departureGroups: groupDepartureSlots(slots) };
+  return {
+    ...fields,
+    ...findPickedEndpoints(route, segmentsById),
+    departureGroups: groupDepartureSlots(slots),
+  };
 }
 
 /** An endpoint that the user has not picked defaults to the end of the selected segments. */

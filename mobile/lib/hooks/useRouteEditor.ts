@@ -30,7 +30,7 @@ export function useRouteEditor(): RouteEditor {
   const segmentsById = useSegmentsById();
   const [initialRoute] = useState(() => userData.getState().route);
   const [initialDraft] = useState(() =>
-    createRouteDraft(initialRoute, t('routeEditor.defaultName')),
+    createRouteDraft(initialRoute, segmentsById, t('routeEditor.defaultName')),
   );
   const [draft, setDraft] = useState(initialDraft);
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
