@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
-import { expandDepartureGroups, groupDepartureSlots } from './departureGroups';
+import {
+  createDepartureGroup,
+  expandDepartureGroups,
+  groupDepartureSlots,
+} from './departureGroups';
 
 const MORNING_GROUP = {
   id: 'morning',
@@ -24,4 +28,19 @@ it('keeps the slot ids when the time is edited', () => {
   const listSlotIds = (group) => expandDepartureGroups([group]).map((slot) => slot.id);
 
   expect(listSlotIds({ ...MORNING_GROUP, time: '07:30' })).toEqual(listSlotIds(MORNING_GROUP));
+});
+
+it('suggests the outbound trip as the first departure', () => {
+  expect(createDepartureGroup('morning', [])).toEqual(MORNING_GROUP);
+});
+
+it.each(['07:15', '06:50'])('suggests the return trip after a first departure at %s', (time) => {
+  expect(createDepartureGroup('evening', [{ ...MORNING_GROUP, time }])).toMatchObject({
+    time: '16:30',
+    trip: 'return',
+  });
+});
+
+it('does not suggest a time that is in use', () => {
+  expect(createDepartureGroup('evening', [{ ...MORNING_GROUP, time: '16:30' }]).time).toBe('06:30');
 });

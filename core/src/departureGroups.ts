@@ -28,7 +28,15 @@ export function groupDepartureSlots(slots: readonly DepartureSlot[]): DepartureG
 }
 
 const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
-const SUGGESTED_TIMES = ['07:15', '16:30', '06:30', '17:30', '08:00', '12:00', '18:30'];
+const SUGGESTED_DEPARTURES: Pick<DepartureGroup, 'time' | 'trip'>[] = [
+  { time: '07:15', trip: 'outbound' },
+  { time: '16:30', trip: 'return' },
+  { time: '06:30', trip: 'outbound' },
+  { time: '17:30', trip: 'return' },
+  { time: '08:00', trip: 'outbound' },
+  { time: '12:00', trip: 'return' },
+  { time: '18:30', trip: 'return' },
+];
 
 /** Returns a Monday-to-Friday group at a time that none of `existingGroups` uses. */
 export function createDepartureGroup(
@@ -36,7 +44,11 @@ export function createDepartureGroup(
   existingGroups: readonly DepartureGroup[],
 ): DepartureGroup {
   const usedTimes = existingGroups.map((group) => group.time);
-  const time =
-    SUGGESTED_TIMES.find((candidate) => !usedTimes.includes(candidate)) ?? SUGGESTED_TIMES[0];
-  return { id, time, weekdays: WORKING_WEEKDAYS, active: true, trip: 'outbound' };
+  // The second group is the return trip also after the user has edited the time of the first.
+  const candidates = [
+    ...SUGGESTED_DEPARTURES.slice(existingGroups.length),
+    ...SUGGESTED_DEPARTURES,
+  ];
+  const departure = candidates.find(({ time }) => !usedTimes.includes(time)) ?? candidates[0];
+  return { id, ...departure, weekdays: WORKING_WEEKDAYS, active: true };
 }
