@@ -1,7 +1,8 @@
-import { findItemsByIds, toggleItem } from '@staulotse/core/collections';
+import { findItemsByIds } from '@staulotse/core/collections';
 import { calculateBounds, type Bounds } from '@staulotse/core/geometry';
 import { CITY_BOUNDS } from '@staulotse/core/region';
 import { resolveDraftEndpoints } from '@staulotse/core/routeDraft';
+import { toggleTappedSegment } from '@staulotse/core/routeDraftSelection';
 import { buildRouteLegs, buildRoutePath, type RoutePlan } from '@staulotse/core/routePath';
 import type { Coordinate } from '@staulotse/core/schemas/common';
 import type { Segment } from '@staulotse/core/schemas/segment';
@@ -54,8 +55,8 @@ export function RouteMapField({
   }
   if (!TrafficMap) return null;
 
-  function toggleSegment({ id }: Segment): void {
-    const segmentIds = toggleItem(draft.segmentIds, id);
+  function toggleSegment(segment: Segment): void {
+    const segmentIds = toggleTappedSegment(draft, segment, segmentsById);
     updateDraft({ segmentIds });
     // The map must not move between two presses on it.
     setFocus({ segmentIds, bounds: focus.bounds });

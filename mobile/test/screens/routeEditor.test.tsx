@@ -47,6 +47,17 @@ describe('a new route', () => {
     });
   });
 
+  it('takes the direction of a tapped section from the start and the destination', async () => {
+    await renderEditor();
+    for (const coordinate of [VOEST, TREFFLING]) {
+      act(() => getMapProps().onPress(coordinate));
+    }
+
+    await pressControl(/Dornach – Hafenstraße/);
+
+    expect((await saveRoute()).segmentIds).toEqual(['north-2']);
+  });
+
   it('takes the endpoints from the sections in a build without a map', async () => {
     await renderEditor({ services: { ...createTestServices(), TrafficMap: null } });
 

@@ -11,7 +11,7 @@ export const routeEditorMessages = defineMessages({
     mapHints: {
       start: 'Tap the map where you set off.',
       end: 'Tap the map where you arrive.',
-      segments: 'Tap your sections in driving order, or add them from the list.',
+      segments: 'Tap the sections that you drive, or add them from the list.',
     },
     addFromList: 'Add from list',
     moveUp: 'Move {{name}} up',
@@ -64,7 +64,7 @@ export const routeEditorMessages = defineMessages({
     mapHints: {
       start: 'Tippen Sie auf der Karte auf Ihren Start.',
       end: 'Tippen Sie auf der Karte auf Ihr Ziel.',
-      segments: 'Tippen Sie Ihre Abschnitte der Reihe nach an oder wählen Sie aus der Liste.',
+      segments: 'Tippen Sie Ihre Abschnitte an oder wählen Sie aus der Liste.',
     },
     addFromList: 'Aus der Liste wählen',
     moveUp: '{{name}} nach oben verschieben',
