@@ -10,7 +10,7 @@ import { getViennaDateTime } from '@staulotse/core/viennaTime';
 import { findPauseReason } from '@staulotse/core/warningPause';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { SPEED_CHECK_ICON } from '@/constants/icons';
 import { colors, commonStyles, spacing, type ColorName } from '@/constants/theme';
 import { useFeedRows, useFeedState } from '@/lib/hooks/useFeed';
@@ -31,15 +31,16 @@ interface StatTileProps {
   label: string;
   /** Null when it is unknown. */
   value: string | number | null;
+  style?: ViewStyle;
 }
 
-function StatTile({ icon, color, label, value }: StatTileProps): ReactNode {
+function StatTile({ icon, color, label, value, style }: StatTileProps): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View
       accessible
       aria-label={`${label}: ${value ?? '–'}`}
-      style={[commonStyles.card, styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+      style={[commonStyles.card, styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }, style]}
     >
       <View style={[styles.topEdge, { backgroundColor: colors[color] }]} />
       <Icon name={icon} color={color} />
@@ -56,7 +57,7 @@ function StatTile({ icon, color, label, value }: StatTileProps): ReactNode {
         variant="overline"
         color="secondaryText"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={commonStyles.centeredText}
+        style={styles.label}
       >
         {label}
       </Typography>
@@ -77,6 +78,7 @@ function DepartureTile({ departure }: { departure: Departure | null }): ReactNod
       color={pauseReason ? 'secondaryText' : 'accent'}
       label={t('home.nextDeparture')}
       value={departure && formatWeekdayTime(departure.departsAt, t)}
+      style={styles.wideTile}
     />
   );
 }
@@ -143,8 +145,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.medium,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
   },
+  wideTile: { flex: 1.15 },
   topEdge: { position: 'absolute', top: 0, left: 0, right: 0, height: 2 },
   value: { fontWeight: '700' },
+  label: { letterSpacing: 0, textAlign: 'center' },
 });
