@@ -30,6 +30,8 @@ export default function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
+        // The default moves the labels beside the icons in a split screen, where they are truncated.
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
       }}
     >
