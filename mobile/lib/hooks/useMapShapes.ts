@@ -2,7 +2,6 @@ import type { Coordinate } from '@staulotse/core/schemas/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  canCoverWebcamMarker,
   createDelayLines,
   createDelayMarkers,
   createHazardMarker,
@@ -13,13 +12,15 @@ import {
 } from '../map/layerShapes';
 import type { MapContent, MapLayer, MapSelection } from '../map/mapContent';
 import { selectVisibleMarkers } from '../map/markerLimit';
-import { shiftOverlappingMarkers } from '../map/markerOverlap';
+import { separateMarkers } from '../map/markerOverlap';
 import { createWebcamIndex, type WebcamCluster } from '../map/webcamClusters';
 import type { MapLine, MapMarker, MapViewport } from '../services/trafficMap';
 import { useDisplayedSegments } from './useDisplayedSegments';
 import { useFreshStatuses } from './useFreshStatuses';
 
 const NO_ROWS: never[] = [];
+// About one pin's width in the initial view. Any farther, a pin would appear on another road.
+const MAX_TRAFFIC_SHIFT_M = 1600;
 
 interface MapShapeOptions {
   content: MapContent;
@@ -66,13 +67,20 @@ export function useMapShapes(options: MapShapeOptions): { lines: MapLine[]; mark
     ...(position ? [createPositionMarker(position, t)] : []),
   ];
   const { markers, clusters } = selectVisibleMarkers(trafficMarkers, webcamIndex, viewport);
-  const webcamMarkers = shiftOverlappingMarkers(
+  const { zoom } = viewport;
+  // The arrow and the user's position are drawn on top, so that they never displace an incident.
+  const indicatorMarkers = markers.filter(({ onPress }) => !onPress);
+  const separatedMarkers = separateMarkers(
+    markers.filter(({ onPress }) => onPress),
+    { zoom, maxShiftM: MAX_TRAFFIC_SHIFT_M },
+  );
+  const fixedMarkers = [...indicatorMarkers, ...separatedMarkers];
+  const webcamMarkers = separateMarkers(
     clusters.map((cluster) => createWebcamMarker(cluster, onClusterPress, t)),
-    markers.filter(canCoverWebcamMarker),
-    viewport.zoom,
+    { zoom, fixedMarkers },
   );
   return {
     lines: [...delayShapes.lines, ...highlight.lines],
-    markers: [...markers, ...webcamMarkers],
+    markers: [...fixedMarkers, ...webcamMarkers],
   };
 }

@@ -15,11 +15,11 @@ import { LAYER_ICONS, type MapSelection } from './mapContent';
 import { HOTSPOT_PIN_SIZE, SECTION_LINE_WIDTH, type DisplayedSegment } from './sectionPaths';
 import type { WebcamCluster } from './webcamClusters';
 
-/** Also the priority of a marker when the viewport holds too many. */
+/** Also the priority of a marker when markers overlap or the viewport holds too many. */
 const MARKER_Z_INDEXES = {
-  hotspot: 1,
-  hazard: 2,
-  webcam: 3,
+  webcam: 1,
+  hotspot: 2,
+  hazard: 3,
   speedCheck: 4,
   incident: 5,
   arrow: 6,
@@ -73,14 +73,25 @@ export function createDelayLines(
     });
 }
 
-/** Returns an icon per incident, and a dot per hotspot without one. */
+/** Orders accidents first, then by descending delay. */
+function compareSeverity(left?: SegmentStatus, right?: SegmentStatus): number {
+  return (
+    Number(right?.delayType === 'accident') - Number(left?.delayType === 'accident') ||
+    (right?.delayMin ?? 0) - (left?.delayMin ?? 0)
+  );
+}
+
+/** Returns an icon per incident and a dot per hotspot without one, the most severe first. */
 export function createDelayMarkers(
   displayedSegments: readonly DisplayedSegment[],
   freshStatuses: FreshStatusIndex,
   onSelect: SelectionHandler,
   t: TFunction,
 ): MapMarker[] {
-  return displayedSegments.flatMap(({ segment, path }): MapMarker | [] => {
+  const rankedSegments = [...displayedSegments].sort((left, right) =>
+    compareSeverity(freshStatuses.get(left.segment.id), freshStatuses.get(right.segment.id)),
+  );
+  return rankedSegments.flatMap(({ segment, path }): MapMarker | [] => {
     const status = freshStatuses.get(segment.id);
     const delayType = status?.delayType;
     if (!delayType && segment.kind === 'section') return [];
@@ -182,10 +193,6 @@ export function createWebcamMarker(
     zIndex: MARKER_Z_INDEXES.webcam,
     onPress: () => onPress(cluster),
   };
-}
-
-export function canCoverWebcamMarker({ zIndex = 0 }: MapMarker): boolean {
-  return zIndex > MARKER_Z_INDEXES.webcam;
 }
 
 export function createPositionMarker(coordinate: Coordinate, t: TFunction): MapMarker {

@@ -1,12 +1,12 @@
 import { calculateDistanceM } from '@staulotse/core/geometry';
 import { DORNACH, VOEST } from '@staulotse/dev/testing/builders';
-import { shiftOverlappingMarkers } from './markerOverlap';
+import { separateMarkers } from './markerOverlap';
 import { calculateMetersPerPoint } from './zoom';
 
 const ZOOM = 12;
 const PIN_SIZE = 28;
 
-const buildMarker = (coordinate, size = PIN_SIZE) => ({ coordinate, pin: { size } });
+const buildMarker = (coordinate) => ({ coordinate, pin: { size: PIN_SIZE } });
 
 function calculateDistancePoints(firstMarker, secondMarker) {
   return (
@@ -15,16 +15,19 @@ function calculateDistancePoints(firstMarker, secondMarker) {
   );
 }
 
-it('keeps the coordinate of a marker without an overlap', () => {
-  const [marker] = shiftOverlappingMarkers([buildMarker(DORNACH)], [buildMarker(VOEST)], ZOOM);
+it('keeps the coordinates of markers without an overlap', () => {
+  const markers = [buildMarker(DORNACH), buildMarker(VOEST)];
 
-  expect(marker.coordinate).toBe(DORNACH);
+  expect(separateMarkers(markers, { zoom: ZOOM })).toEqual(markers);
 });
 
 it('shifts a marker clear of a fixed marker', () => {
   const fixedMarker = buildMarker(DORNACH);
 
-  const [marker] = shiftOverlappingMarkers([buildMarker(DORNACH)], [fixedMarker], ZOOM);
+  const [marker] = separateMarkers([buildMarker(DORNACH)], {
+    zoom: ZOOM,
+    fixedMarkers: [fixedMarker],
+  });
 
   expect(calculateDistancePoints(marker, fixedMarker)).toBeGreaterThanOrEqual(PIN_SIZE);
 });
@@ -32,17 +35,13 @@ it('shifts a marker clear of a fixed marker', () => {
 it('does not shift two markers to the same position', () => {
   const marker = buildMarker(DORNACH);
 
-  const shiftedMarkers = shiftOverlappingMarkers([marker, marker], [marker], ZOOM);
+  const shiftedMarkers = separateMarkers([marker, marker], { zoom: ZOOM, fixedMarkers: [marker] });
 
   expect(calculateDistancePoints(...shiftedMarkers)).toBeGreaterThanOrEqual(PIN_SIZE);
 });
 
-it('keeps the coordinate of a marker without a free position nearby', () => {
-  const [marker] = shiftOverlappingMarkers(
-    [buildMarker(DORNACH)],
-    [buildMarker(DORNACH, 200)],
-    ZOOM,
-  );
+it('omits the later marker if no position within maxShiftM is free', () => {
+  const markers = [buildMarker(DORNACH), buildMarker(VOEST)];
 
-  expect(marker.coordinate).toBe(DORNACH);
+  expect(separateMarkers(markers, { zoom: 7, maxShiftM: 1000 })).toEqual([markers[0]]);
 });

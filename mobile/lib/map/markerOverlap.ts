@@ -2,19 +2,28 @@ import { calculateDistanceM, moveCoordinate } from '@staulotse/core/geometry';
 import type { MapMarker } from '../services/trafficMap';
 import { calculateMetersPerPoint } from './zoom';
 
-const SHIFT_DISTANCES_POINTS = [10, 20, 30];
+const SHIFT_DISTANCES_POINTS = [10, 20, 30, 40, 50, 60];
 const SHIFT_BEARINGS_DEG = [90, 270, 0, 180, 45, 135, 225, 315];
 
+interface SeparationOptions {
+  zoom: number;
+  /** Markers that keep their position. They are not part of the result. */
+  fixedMarkers?: readonly MapMarker[];
+  maxShiftM?: number;
+}
+
 /**
- * Shifts each of `movableMarkers` that overlaps another marker to the nearest free position. A
- * marker without a free position nearby stays where it is.
+ * Positions `markers` in their order. One that overlaps an earlier or a fixed marker moves to the
+ * nearest free position, and is omitted if there is none.
  */
-export function shiftOverlappingMarkers(
-  movableMarkers: readonly MapMarker[],
-  fixedMarkers: readonly MapMarker[],
-  zoom: number,
+export function separateMarkers(
+  markers: readonly MapMarker[],
+  { zoom, fixedMarkers = [], maxShiftM = Infinity }: SeparationOptions,
 ): MapMarker[] {
   const metersPerPoint = calculateMetersPerPoint(zoom);
+  const shiftDistancesM = SHIFT_DISTANCES_POINTS.map((points) => points * metersPerPoint).filter(
+    (distanceM) => distanceM <= maxShiftM,
+  );
   const positionedMarkers = [...fixedMarkers];
 
   function hasOverlap({ coordinate, pin }: MapMarker): boolean {
@@ -24,18 +33,19 @@ export function shiftOverlappingMarkers(
     });
   }
 
-  function shiftMarker(marker: MapMarker): MapMarker {
-    const candidates = SHIFT_DISTANCES_POINTS.flatMap((distancePoints) =>
+  function shiftMarker(marker: MapMarker): MapMarker | undefined {
+    const candidates = shiftDistancesM.flatMap((distanceM) =>
       SHIFT_BEARINGS_DEG.map((bearingDeg) => ({
         ...marker,
-        coordinate: moveCoordinate(marker.coordinate, distancePoints * metersPerPoint, bearingDeg),
+        coordinate: moveCoordinate(marker.coordinate, distanceM, bearingDeg),
       })),
     );
-    return candidates.find((candidate) => !hasOverlap(candidate)) ?? marker;
+    return candidates.find((candidate) => !hasOverlap(candidate));
   }
 
-  for (const marker of movableMarkers) {
-    positionedMarkers.push(hasOverlap(marker) ? shiftMarker(marker) : marker);
+  for (const marker of markers) {
+    const positionedMarker = hasOverlap(marker) ? shiftMarker(marker) : marker;
+    if (positionedMarker) positionedMarkers.push(positionedMarker);
   }
   return positionedMarkers.slice(fixedMarkers.length);
 }

@@ -47,6 +47,15 @@ describe('layers', () => {
     expect(getSheet().getByText('From 05:42 to 07:42')).toBeOnTheScreen();
   });
 
+  it('shows a speed check at the position of an incident in the initial view', async () => {
+    await renderMap({
+      segments: [buildSegment({ id: 'south-1', path: [VOEST] })],
+      speedchecks: [buildSpeedCheck(VOEST)],
+    });
+
+    expect(screen.getAllByTestId('map-marker')).toHaveLength(2);
+  });
+
   it('hides a speed check that has ended or starts in more than 2 h', async () => {
     await renderMap({
       speedchecks: [

@@ -50,6 +50,24 @@ describe('sections', () => {
     ]);
   });
 
+  it.each([
+    ['an accident', { delayType: 'accident', delayMin: 2 }, /^Accident/],
+    ['the longer delay', { delayType: 'weather', delayMin: 12 }, /^Weather/],
+  ])('keeps only %s of two incidents that overlap', async (_title, status, expectedLabel) => {
+    await renderMap({
+      statuses: [
+        buildStatus({ delayType: 'roadworks', delayMin: 8 }),
+        buildStatus({ segmentId: 'south-2', ...status }),
+      ],
+    });
+
+    for (let zoomStep = 0; zoomStep < 3; zoomStep++) await pressControl('Zoom out');
+
+    expect(getMapProps().markers).toMatchObject([
+      { accessibilityLabel: expect.stringMatching(expectedLabel) },
+    ]);
+  });
+
   it('shows the delay, type and last update of a tapped section', async () => {
     await renderMap();
 
