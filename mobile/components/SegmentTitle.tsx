@@ -14,6 +14,8 @@ interface SegmentTitleProps {
   segment: Segment;
   showsDetails?: boolean;
   isHeading?: boolean;
+  /** The width that the row's controls take beyond one trailing control. */
+  reservedWidth?: number;
   /** Rendered below the name. */
   children?: ReactNode;
 }
@@ -23,12 +25,13 @@ export function SegmentTitle({
   segment,
   showsDetails,
   isHeading,
+  reservedWidth = 0,
   children,
 }: SegmentTitleProps): ReactNode {
   const { t } = useTranslation();
   const details = showsDetails ? formatSegmentDetails(segment, t) : '';
   const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = (width - reservedWidth) / fontScale >= MIN_INLINE_BADGE_WIDTH;
   return (
     <View style={styles.container}>
       {isBadgeInline && <RoadBadge segment={segment} />}

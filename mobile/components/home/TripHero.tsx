@@ -103,7 +103,7 @@ export function TripHero({
 
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.large, paddingRight: spacing.tiny },
-  routeName: { flex: 1, paddingVertical: spacing.medium },
+  routeName: { flex: 1, minWidth: 0, paddingVertical: spacing.medium },
   gradient: { position: 'absolute', top: 0, bottom: 0, left: 0, width: MAP_INSETS.left },
   summary: { justifyContent: 'center', padding: spacing.large },
   summaryOverMap: { minHeight: 156 },

@@ -3,7 +3,7 @@ import { MAX_ROUTE_SEGMENT_COUNT } from '@staulotse/core/schemas/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
-import { commonStyles } from '@/constants/theme';
+import { commonStyles, MIN_TOUCH_SIZE } from '@/constants/theme';
 import type { RouteEditor } from '@/lib/hooks/useRouteEditor';
 import { useSegmentsById } from '@/lib/hooks/useSegments';
 import { FieldError } from '../FieldError';
@@ -32,7 +32,7 @@ function SelectedSegmentRow({ editor, index }: { editor: RouteEditor; index: num
         {index + 1}
       </Typography>
       {segment ? (
-        <SegmentTitle segment={segment} showsDetails>
+        <SegmentTitle segment={segment} showsDetails reservedWidth={MIN_TOUCH_SIZE}>
           {!segment.active && <FieldError message={t('routeEditor.inactiveSegment')} />}
         </SegmentTitle>
       ) : (
