@@ -12,15 +12,13 @@ import {
 } from '../map/layerShapes';
 import type { MapContent, MapLayer, MapSelection } from '../map/mapContent';
 import { selectVisibleMarkers } from '../map/markerLimit';
-import { separateMarkers } from '../map/markerOverlap';
+import { arrangeMarkers } from '../map/markerOverlap';
 import { createWebcamIndex, type WebcamCluster } from '../map/webcamClusters';
 import type { MapLine, MapMarker, MapViewport } from '../services/trafficMap';
 import { useDisplayedSegments } from './useDisplayedSegments';
 import { useFreshStatuses } from './useFreshStatuses';
 
 const NO_ROWS: never[] = [];
-// About one pin's width in the initial view. Any farther, a pin would appear on another road.
-const MAX_TRAFFIC_SHIFT_M = 1600;
 
 interface MapShapeOptions {
   content: MapContent;
@@ -67,20 +65,9 @@ export function useMapShapes(options: MapShapeOptions): { lines: MapLine[]; mark
     ...(position ? [createPositionMarker(position, t)] : []),
   ];
   const { markers, clusters } = selectVisibleMarkers(trafficMarkers, webcamIndex, viewport);
-  const { zoom } = viewport;
-  // The arrow and the user's position are drawn on top, so that they never displace an incident.
-  const indicatorMarkers = markers.filter(({ onPress }) => !onPress);
-  const separatedMarkers = separateMarkers(
-    markers.filter(({ onPress }) => onPress),
-    { zoom, maxShiftM: MAX_TRAFFIC_SHIFT_M },
-  );
-  const fixedMarkers = [...indicatorMarkers, ...separatedMarkers];
-  const webcamMarkers = separateMarkers(
-    clusters.map((cluster) => createWebcamMarker(cluster, onClusterPress, t)),
-    { zoom, fixedMarkers },
-  );
+  const webcamMarkers = clusters.map((cluster) => createWebcamMarker(cluster, onClusterPress, t));
   return {
     lines: [...delayShapes.lines, ...highlight.lines],
-    markers: [...fixedMarkers, ...webcamMarkers],
+    markers: arrangeMarkers(markers, webcamMarkers, viewport.zoom),
   };
 }

@@ -4,27 +4,22 @@ import { calculateMetersPerPoint } from './zoom';
 
 const SHIFT_DISTANCES_POINTS = [10, 20, 30, 40, 50, 60];
 const SHIFT_BEARINGS_DEG = [90, 270, 0, 180, 45, 135, 225, 315];
-
-interface SeparationOptions {
-  zoom: number;
-  /** Markers that keep their position. They are not part of the result. */
-  fixedMarkers?: readonly MapMarker[];
-  maxShiftM?: number;
-}
+/** About one pin's width in the initial view. Any farther, a pin would appear on another road. */
+const MAX_ICON_SHIFT_M = 1600;
+/** A dot has no icon, so only its position identifies it. */
+const MAX_DOT_SHIFT_M = 400;
 
 /**
- * Positions `markers` in their order. One that overlaps an earlier or a fixed marker moves to the
- * nearest free position, and is omitted if there is none.
+ * Positions `trafficMarkers` in their order, then `webcamMarkers`. A marker that overlaps an earlier
+ * one moves to the nearest free position, and is omitted if there is none.
  */
-export function separateMarkers(
-  markers: readonly MapMarker[],
-  { zoom, fixedMarkers = [], maxShiftM = Infinity }: SeparationOptions,
+export function arrangeMarkers(
+  trafficMarkers: readonly MapMarker[],
+  webcamMarkers: readonly MapMarker[],
+  zoom: number,
 ): MapMarker[] {
   const metersPerPoint = calculateMetersPerPoint(zoom);
-  const shiftDistancesM = SHIFT_DISTANCES_POINTS.map((points) => points * metersPerPoint).filter(
-    (distanceM) => distanceM <= maxShiftM,
-  );
-  const positionedMarkers = [...fixedMarkers];
+  const positionedMarkers: MapMarker[] = [];
 
   function hasOverlap({ coordinate, pin }: MapMarker): boolean {
     return positionedMarkers.some((otherMarker) => {
@@ -33,19 +28,28 @@ export function separateMarkers(
     });
   }
 
-  function shiftMarker(marker: MapMarker): MapMarker | undefined {
-    const candidates = shiftDistancesM.flatMap((distanceM) =>
-      SHIFT_BEARINGS_DEG.map((bearingDeg) => ({
-        ...marker,
-        coordinate: moveCoordinate(marker.coordinate, distanceM, bearingDeg),
-      })),
-    );
-    return candidates.find((candidate) => !hasOverlap(candidate));
+  function shiftMarker(marker: MapMarker, maxShiftM: number): MapMarker | undefined {
+    return SHIFT_DISTANCES_POINTS.map((distancePoints) => distancePoints * metersPerPoint)
+      .filter((distanceM) => distanceM <= maxShiftM)
+      .flatMap((distanceM) =>
+        SHIFT_BEARINGS_DEG.map((bearingDeg) => ({
+          ...marker,
+          coordinate: moveCoordinate(marker.coordinate, distanceM, bearingDeg),
+        })),
+      )
+      .find((candidate) => !hasOverlap(candidate));
   }
 
-  for (const marker of markers) {
-    const positionedMarker = hasOverlap(marker) ? shiftMarker(marker) : marker;
+  function positionMarker(marker: MapMarker, maxShiftM: number): void {
+    const positionedMarker = hasOverlap(marker) ? shiftMarker(marker, maxShiftM) : marker;
     if (positionedMarker) positionedMarkers.push(positionedMarker);
   }
-  return positionedMarkers.slice(fixedMarkers.length);
+
+  for (const marker of trafficMarkers.filter(({ onPress }) => onPress)) {
+    positionMarker(marker, marker.pin.icon ? MAX_ICON_SHIFT_M : MAX_DOT_SHIFT_M);
+  }
+  // The arrow and the user's position have no `onPress`. They neither move nor displace an incident.
+  positionedMarkers.push(...trafficMarkers.filter(({ onPress }) => !onPress));
+  for (const marker of webcamMarkers) positionMarker(marker, Infinity);
+  return positionedMarkers;
 }
