@@ -35,8 +35,8 @@ test("the overview shows the worker's heartbeat", async ({ deskPage }) => {
 
 for (const [cardName, expectedText, overrides] of [
   ['Worker', 'Not running', { lastHeartbeatAt: new Date(0) }],
-  ['Push relay', 'Not set up', { unconfiguredUpstreams: ['pushRelay'] }],
-  ['Motorway webcams', 'Not set up', { unconfiguredUpstreams: ['motorwayWebcams'] }],
+  ['Push relay', 'Not configured', { unconfiguredUpstreams: ['pushRelay'] }],
+  ['Motorway webcams', 'Not configured', { unconfiguredUpstreams: ['motorwayWebcams'] }],
 ]) {
   test(`the overview shows "${cardName}" as "${expectedText}"`, async ({ deskPage }) => {
     const system = await (await deskPage.request.get('/api/admin/system')).json();

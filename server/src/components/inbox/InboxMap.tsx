@@ -1,6 +1,7 @@
 import type { FreshStatusIndex } from '@staulotse/core/delay';
 import { encodePath } from '@staulotse/core/geometry';
 import { getReportCoordinate, type ReportGroup } from '@staulotse/core/reportGroups';
+import { MAX_LISTED_REPORT_COUNT } from '@staulotse/core/schemas/admin/report';
 import type { Coordinate } from '@staulotse/core/schemas/common';
 import type { Segment } from '@staulotse/core/schemas/segment';
 import { formatSegmentTitle } from '@staulotse/core/segmentName';
@@ -16,6 +17,7 @@ import { getDelayTone } from '../ui/tones';
 
 // More pins would cover the network. The reports of the older groups still have their dots.
 const MAX_PIN_COUNT = 40;
+const PIN_HEIGHT_PX = 32;
 
 interface GroupLayerProps {
   group: ReportGroup;
@@ -55,11 +57,13 @@ function GroupPin({ group, isSelected, onSelect }: GroupLayerProps): ReactNode {
   const { t } = useTranslation();
   const position = getReportCoordinate(group.reports[0]);
   if (!position) return null;
+  // Leaflet adds the offset to the marker's y coordinate. Larger groups cover smaller ones.
+  const zIndexRank = isSelected ? MAX_LISTED_REPORT_COUNT : group.reports.length;
   return (
     <MapMarker
       position={position}
       label={group.segment ? formatSegmentTitle(group.segment) : t('inbox.unmatched')}
-      zIndexOffset={isSelected ? 1000 : 0}
+      zIndexOffset={zIndexRank * PIN_HEIGHT_PX}
       onClick={() => onSelect(group.key)}
     >
       <Pin isSelected={isSelected}>{group.reports.length}</Pin>

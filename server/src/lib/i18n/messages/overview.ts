@@ -4,8 +4,8 @@ export const en = {
   serviceStates: {
     running: 'Running',
     stopped: 'Not running',
-    configured: 'Set up',
-    unconfigured: 'Not set up',
+    configured: 'Configured',
+    unconfigured: 'Not configured',
     connected: 'Connected',
     waiting: 'Waiting',
     failing: 'Failing',
