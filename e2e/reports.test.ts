@@ -66,6 +66,14 @@ test('acceptance check 9: the button is disabled with a countdown, also after a 
   await expect(button).toContainText(/[12]:\d\d/);
 });
 
+test('a small phone shows "Add details" without manual scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await sendReport(page);
+
+  await expect(page.getByRole('button', { name: 'Add details' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a browser decodes the stored voice message', async ({ page }) => {
   const { content } = await findVoiceMessage(
     (await sendReportWithVoice(page, { durationS: 4 })).id,

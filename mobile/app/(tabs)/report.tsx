@@ -13,6 +13,7 @@ import { useRecentReports } from '@/lib/hooks/useRecentReports';
 import { useReportAnnouncements } from '@/lib/hooks/useReportAnnouncements';
 import { useReportCooldownMs } from '@/lib/hooks/useReportCooldown';
 import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useScrollIntoView } from '@/lib/hooks/useScrollIntoView';
 
 export default function ReportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export default function ReportScreen(): ReactNode {
   const cooldownMs = useReportCooldownMs();
   const reports = useRecentReports();
   useReportAnnouncements();
+  const { scrollViewRef, handleViewportLayout, handleTargetLayout } = useScrollIntoView();
   const [latestReport, ...earlierReports] = reports;
   const hasCurrentReport =
     reports.length > 0 && (cooldownMs > 0 || latestReport.detailsWindow !== null);
@@ -27,7 +29,11 @@ export default function ReportScreen(): ReactNode {
   return (
     <View style={commonStyles.screen}>
       <ScreenHeader title={t('common.tabs.report')} />
-      <ScrollView contentContainerStyle={[commonStyles.screenContent, styles.content]}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleViewportLayout}
+        contentContainerStyle={[commonStyles.screenContent, styles.content]}
+      >
         {cooldownMs > 0 ? (
           <CooldownRing remainingMs={cooldownMs} />
         ) : (
@@ -41,7 +47,11 @@ export default function ReportScreen(): ReactNode {
           <>
             <ReportList reports={[latestReport]} />
             {latestReport.detailsWindow && (
-              <DetailsCard key={latestReport.id} report={latestReport} />
+              <DetailsCard
+                key={latestReport.id}
+                report={latestReport}
+                onLayout={handleTargetLayout}
+              />
             )}
             <ReportList title={t('report.earlierReports')} reports={earlierReports} />
           </>

@@ -1,7 +1,7 @@
 import { reportCategorySchema } from '@staulotse/core/schemas/report';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { DELAY_TYPE_ICONS } from '@/constants/icons';
 import { commonStyles, spacing } from '@/constants/theme';
 import { useReportDetails } from '@/lib/hooks/useReportDetails';
@@ -14,12 +14,16 @@ import { Tag } from '../Tag';
 import { Typography } from '../Typography';
 import { VoiceField } from './VoiceField';
 
-export function DetailsCard({ report }: { report: LocalReport }): ReactNode {
+interface DetailsCardProps extends Pick<ViewProps, 'onLayout'> {
+  report: LocalReport;
+}
+
+export function DetailsCard({ report, onLayout }: DetailsCardProps): ReactNode {
   const { t } = useTranslation();
   const form = useReportDetails(report);
   if (!form.isOpen) return null;
   return (
-    <View style={[commonStyles.card, commonStyles.cardContent]}>
+    <View onLayout={onLayout} style={[commonStyles.card, commonStyles.cardContent]}>
       <View style={commonStyles.row}>
         <Icon name="chatbox-ellipses-outline" />
         <Typography role="heading" variant="headline" style={commonStyles.fill}>
