@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { colors, MIN_DRIVE_TOUCH_SIZE, radii, spacing, type ColorName } from '@/constants/theme';
 import type { ToastType } from '@/lib/toast';
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
 
-const BAR_CLEARANCE = 72;
+const TAB_BAR_CLEARANCE = 72;
+const DRIVE_TOOLBAR_CLEARANCE = spacing.large + MIN_DRIVE_TOUCH_SIZE + spacing.tiny;
 // At the bottom of these screens, a toast would cover the hazard or the main button.
 const TOP_TOAST_PATHS = ['/drive', '/onboarding'];
 
@@ -35,8 +36,8 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_CONFIG}
       position={position}
-      topOffset={top + BAR_CLEARANCE}
-      bottomOffset={bottom + BAR_CLEARANCE}
+      topOffset={top + DRIVE_TOOLBAR_CLEARANCE}
+      bottomOffset={bottom + TAB_BAR_CLEARANCE}
     />
   );
 }
