@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, commonStyles, MIN_DRIVE_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
-import { useRuntime, useUserData } from '@/lib/hooks/useRuntime';
+import { useSettings } from '@/lib/hooks/useSettings';
 import { Icon, type IconName } from '../Icon';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { DriveText } from './DriveText';
@@ -36,8 +36,7 @@ function ToolbarButton({
 
 export function SoundToggle(): ReactNode {
   const { t } = useTranslation();
-  const { userData } = useRuntime();
-  const settings = useUserData((state) => state.settings);
+  const { settings, updateSettings } = useSettings();
   const { driveSound } = settings;
   return (
     <ToolbarButton
@@ -47,7 +46,7 @@ export function SoundToggle(): ReactNode {
       icon={driveSound ? 'volume-high-outline' : 'volume-mute-outline'}
       label={t(driveSound ? 'drive.soundOn' : 'drive.soundOff')}
       isHighlighted={driveSound}
-      onPress={() => void userData.setState({ settings: { ...settings, driveSound: !driveSound } })}
+      onPress={() => updateSettings({ driveSound: !driveSound })}
     />
   );
 }
