@@ -8,7 +8,7 @@ import { useNow } from '@/lib/hooks/useNow';
 import { useLocationFormatter, type LocationFormatter } from '@/lib/hooks/useReportLocation';
 import { formatTimestamp } from '@/lib/i18n/formatting';
 import { formatDuration } from '@/lib/reports/countdown';
-import type { LocalReport } from '@/lib/reports/localReport';
+import { isPendingReport, type LocalReport } from '@/lib/reports/localReport';
 import { Icon, type IconName } from '../Icon';
 import { SectionHeading } from '../SectionHeading';
 import { Typography } from '../Typography';
@@ -24,7 +24,7 @@ const STATE_ICONS: Record<LocalReport['state'], { name: IconName; color: ColorNa
 
 function listNotes(report: LocalReport, formatLocation: LocationFormatter, t: TFunction): string[] {
   const { state, location, category, voiceDurationS, hasVoiceFailed } = report;
-  const wasSent = state !== 'queued' && state !== 'failed';
+  const wasSent = !isPendingReport(report) && state !== 'failed';
   const details = [
     category && t(`common.delayTypes.${category}`),
     voiceDurationS &&

@@ -90,6 +90,15 @@ describe('location', () => {
     expect(screen.getByText('Sent without location')).toBeOnTheScreen();
   });
 
+  it('does not say "sent" before the acknowledgement', async () => {
+    const { server } = await renderReportScreen({ locationPermission: 'blocked' });
+    server.interceptors.post = () => new Promise(() => {});
+
+    await pressControl('Report jam');
+
+    expect(screen.queryByText('Sent without location')).toBeNull();
+  });
+
   it('requests the permission from the pill', async () => {
     await renderReportScreen({ locationPermission: 'requestable' });
 
