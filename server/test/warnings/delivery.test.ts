@@ -139,6 +139,27 @@ it('warns a phone once after a 401 and a new sign-in', async () => {
   expect(relay.takePushes('phone')).toHaveLength(1);
 });
 
+it('repeats no warning when the phone signs in again before departure', async () => {
+  await runWarningsAt('06:45');
+  await registerCommuter();
+
+  await runWarningsAt('06:46');
+
+  expect(relay.takePushes('phone')).toHaveLength(1);
+});
+
+it('moves an endpoint between two users who were warned about the same departure', async () => {
+  const secondToken = await registerCommuter({ pushEndpoint: 'ios:second-phone' });
+  await runWarningsAt('06:45');
+
+  const response = await requestJson('PATCH', '/me', {
+    token: secondToken,
+    json: { pushEndpoint: 'ios:phone' },
+  });
+
+  expect(response.status).toBe(200);
+});
+
 it('removes an endpoint that is unregistered', async () => {
   relay.faults.errorsByToken.set('phone', 'Unregistered');
 

@@ -2,6 +2,7 @@ import type { ProfilePatch, UserProfile } from '@staulotse/core/schemas/profile'
 import sql from 'sql-template-tag';
 import { ApiError } from '../errors';
 import { runQuery, runTransaction, type QueryFunction } from './client';
+import { reassignWarnings } from './warningLog';
 
 const PROFILE_COLUMNS = sql`
   id, created_at AS "createdAt", lead_minutes AS "leadMinutes", notify_delays AS "notifyDelays",
@@ -45,19 +46,22 @@ export async function lockUser(
 
 async function releasePushEndpoint(
   pushEndpoint: string,
+  newUserId: string,
   runInTransaction: QueryFunction,
 ): Promise<void> {
   // Without the lock, two users who send one endpoint at once would violate its unique index.
   await runInTransaction(sql`SELECT pg_advisory_xact_lock(hashtextextended(${pushEndpoint}, 0))`);
-  await runInTransaction(
-    sql`UPDATE users SET push_endpoint = NULL WHERE push_endpoint = ${pushEndpoint}`,
-  );
+  const [previousUser] = await runInTransaction<{ id: string }>(sql`
+    UPDATE users SET push_endpoint = NULL
+    WHERE push_endpoint = ${pushEndpoint} AND id <> ${newUserId} RETURNING id`);
+  // The log follows the phone, so that a new sign-in before departure repeats no push.
+  if (previousUser) await reassignWarnings(previousUser.id, newUserId, runInTransaction);
 }
 
 /** Applies `patch`. A push endpoint is removed from the user who held it before. */
 export function updateProfile(userId: string, patch: ProfilePatch): Promise<UserProfile> {
   return runTransaction(async (runInTransaction) => {
-    if (patch.pushEndpoint) await releasePushEndpoint(patch.pushEndpoint, runInTransaction);
+    if (patch.pushEndpoint) await releasePushEndpoint(patch.pushEndpoint, userId, runInTransaction);
     const profile = { ...(await lockUser(userId, runInTransaction)), ...patch };
     await runInTransaction(sql`
       UPDATE users SET

@@ -3,7 +3,7 @@ import { DAY_MS } from '@staulotse/core/duration';
 import type { WarningKind } from '@staulotse/core/schemas/warning';
 import sql from 'sql-template-tag';
 import type { PushFailureReason } from '../push/pushSender';
-import { runQuery } from './client';
+import { runQuery, type QueryFunction } from './client';
 
 const RETENTION_MS = 30 * DAY_MS;
 
@@ -46,6 +46,18 @@ export async function summarizeWarnings(now: Date): Promise<WarningSummary> {
     )
     .sort((left, right) => right.count - left.count);
   return { counts, failureReasons };
+}
+
+/** Skips each kind and date that `newUserId` already has, which could violate a unique key. */
+export async function reassignWarnings(
+  previousUserId: string,
+  newUserId: string,
+  runInTransaction: QueryFunction,
+): Promise<void> {
+  await runInTransaction(sql`
+    UPDATE warnings SET user_id = ${newUserId}
+    WHERE user_id = ${previousUserId} AND (kind, departure_date) NOT IN (
+      SELECT kind, departure_date FROM warnings WHERE user_id = ${newUserId})`);
 }
 
 export async function pruneWarningLog(now: Date): Promise<void> {
