@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap grows with each test file, and a large one misses Jest's exit timeout.
+  workerIdleMemoryLimit: '512MB',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
