@@ -113,22 +113,41 @@ test('the worker runs jobs again after a database outage during a job', async ({
   expect(backend.workerProcess.child.exitCode).toBeNull();
 });
 
-test('the web process completes a request in flight before it shuts down', async ({ backend }) => {
+/** Reads the body, so that the next request reuses the connection. */
+function fetchHealth(backend) {
+  return fetch(`${backend.origin}/api/health`)
+    .then((response) => response.json())
+    .catch(() => 'refused');
+}
+
+/** Sends SIGTERM while a report waits for a lock, and returns the result of that request. */
+async function terminateDuringRequest(backend) {
   const user = await createAnonymousUser();
   let pendingResult;
-
   await runTransaction(async (runInTransaction) => {
     await lockUser(user.userId, runInTransaction);
     pendingResult = postReport(backend, user);
     await waitForBlockedQuery();
     backend.webProcess.child.kill('SIGTERM');
-    await expect
-      .poll(() => fetch(`${backend.origin}/api/health`).catch(() => 'refused'))
-      .toBe('refused');
+    await expect.poll(() => fetchHealth(backend)).toBe('refused');
   });
+  return pendingResult;
+}
 
-  expect((await pendingResult).status).toBe(201);
-  expect(await backend.webProcess.exited).toEqual([143, null]);
+test('the web process completes a request in flight before it shuts down', async ({ backend }) => {
+  const result = await terminateDuringRequest(backend);
+
+  expect(result.status).toBe(201);
+});
+
+test('the web process shuts down while a client keeps using its connection', async ({
+  backend,
+}) => {
+  await terminateDuringRequest(backend);
+
+  await expect
+    .poll(() => fetchHealth(backend).then(() => backend.webProcess.child.exitCode))
+    .toBe(143);
 });
 
 test('the worker exits with code 0 on SIGTERM', async ({ backend }) => {
