@@ -6,6 +6,9 @@ const MAX_PIXEL_COUNT = 25_000_000;
 const THUMBNAIL_SIZE_PX = 480;
 const THUMBNAIL_QUALITY = 72;
 
+// Each frame is decoded once, so the operation cache would only retain memory.
+sharp.cache(false);
+
 function throwInvalidImageError(): never {
   throw new ProviderError(
     `Image is not a complete JPEG, PNG or WebP of at most ${MAX_PIXEL_COUNT} pixels`,

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { SECOND_MS } from '@staulotse/core/duration';
+import createConcurrencyLimit from 'p-limit';
 import {
   claimFetch,
   recordFetchFailure,
@@ -16,6 +17,10 @@ import { ProviderError } from './provider';
 import { fetchFromProvider } from './providerHttp';
 
 const IMAGE_TIMEOUT_MS = 8 * SECOND_MS;
+// sharp shares libuv's four threads with the token check, which a burst of frames would delay.
+const MAX_CONCURRENT_DECODE_COUNT = 2;
+
+const scheduleDecode = createConcurrencyLimit(MAX_CONCURRENT_DECODE_COUNT);
 
 /**
  * A changed frame appeared between the previous successful fetch and this one. `Last-Modified`
@@ -39,7 +44,7 @@ async function fetchChangedFrame(claim: FetchClaim, signal?: AbortSignal): Promi
   const contentHash = createHash('sha256').update(body).digest('base64url');
   if (contentHash === claim.storedContentHash) return null;
   const takenAt = estimateTakenAt(headers, claim);
-  return { takenAt, contentHash, content: body, ...(await decodeFrame(body)) };
+  return { takenAt, contentHash, content: body, ...(await scheduleDecode(decodeFrame, body)) };
 }
 
 /** Fetches the webcam's frame if `policy` grants a claim. A provider's fault keeps the stored frame. */
