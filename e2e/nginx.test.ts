@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import sql from 'sql-template-tag';
 import { runQuery } from '@server/lib/db/client';
 import { findExecutable } from '../dev/stack/executables';
@@ -45,6 +47,24 @@ test("nginx responds 304 to a feed's current ETag", async ({ request }) => {
   const response = await request.get('/api/segments', { headers: { 'If-None-Match': etag } });
 
   expect(response.status()).toBe(304);
+});
+
+test('nginx forwards one of the concurrent requests for a new frame', async ({ request }) => {
+  let upstreamRequestCount = 0;
+  const slowUpstream = createServer((_request, response) => {
+    upstreamRequestCount++;
+    setTimeout(() => response.setHeader('Cache-Control', 'max-age=120').end('frame'), 500);
+  });
+  await once(slowUpstream.listen(0, '127.0.0.1'), 'listening');
+  const nginx = await startNginx(slowUpstream.address().port);
+
+  const requestFrame = () => request.get(`${nginx.origin}/api/webcams/1/image?v=1`);
+  await Promise.all(Array.from({ length: 20 }, requestFrame)).finally(() => {
+    slowUpstream.close();
+    return nginx.stop();
+  });
+
+  expect(upstreamRequestCount).toBe(1);
 });
 
 test("nginx refuses an oversized body in the API's error format", async ({ request }) => {
