@@ -72,6 +72,17 @@ test('a segment is found and given a delay with the keyboard alone', async ({ de
   ]);
 });
 
+test('a late timer does not move the focus back to the delay field', async ({ deskPage }) => {
+  await deskPage.clock.install();
+  await focusFirstRow(deskPage);
+  await deskPage.clock.pauseAt(Date.now() + 60_000);
+  for (const key of ['1', 'Tab']) await deskPage.keyboard.press(key);
+
+  await deskPage.clock.runFor(100);
+
+  await expect(deskPage.getByRole('dialog').getByRole('radio', { checked: true })).toBeFocused();
+});
+
 test('V confirms a row and C clears the next one', async ({ deskPage }) => {
   await storeDelay(FIRST_SECTION, 7, 12);
   await storeDelay(SECOND_SECTION, 9, 11);

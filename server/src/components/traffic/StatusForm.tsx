@@ -10,7 +10,7 @@ import {
   type SegmentStatus,
 } from '@staulotse/core/schemas/status';
 import { Send } from 'lucide-react';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '@server/lib/browser/requestApi';
@@ -69,11 +69,14 @@ export function StatusForm(props: StatusFormProps): ReactNode {
     currentStatus.updatedAt !== initialStatus?.updatedAt;
 
   // One direction's published delay must not become the default of the other direction.
-  const applySegmentDefaults = useEffectEvent(() => {
+  const previousSegmentId = useRef(segmentId);
+  useEffect(() => {
+    // `setFocus` uses a timer. On mount it could undo a Tab that the editor has pressed meanwhile.
+    if (segmentId === previousSegmentId.current) return;
+    previousSegmentId.current = segmentId;
     form.reset(defaultValues, { keepDirtyValues: true, keepFieldsRef: true });
     form.setFocus('delayMin');
-  });
-  useEffect(() => applySegmentDefaults(), [segmentId]);
+  }, [segmentId, form, defaultValues]);
 
   async function publish(
     delay: DelayInput,
